@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next";
+
+import type { LaborField, LaborFields } from "@/domain/forms/laborFields";
+import { MAX_WORKERS_PER_JOB } from "@/domain/limits";
+import type { InputBinding } from "@/hooks/useFormController";
+import type { FormValues } from "@/hooks/useFormValues";
+import { useJobFieldLabels } from "@/hooks/useJobFieldLabels";
+
+import type { FieldCaption } from "../fields/FieldFrame";
+import { RowCard } from "../RowCard";
+import { AddWorkerButton } from "./AddWorkerButton";
+import { HoursRow } from "./HoursRow";
+
+type LaborCardProps = {
+  form: FormValues<LaborFields> & { bindInput: (field: LaborField) => InputBinding };
+  getWorkerCaption: (workerId: string) => FieldCaption;
+  driveCaption: FieldCaption;
+  canRemoveWorker: (workerId: string) => boolean;
+  focusesFirstRow?: boolean;
+};
+
+/** The hours of each worker and the drive time, in the quote editor and in Log actuals. */
+export function LaborCard({
+  form,
+  getWorkerCaption,
+  driveCaption,
+  canRemoveWorker,
+  focusesFirstRow,
+}: LaborCardProps) {
+  const { t } = useTranslation();
+  const { getWorkerName, getHoursLabel } = useJobFieldLabels();
+  const { laborLines, driveHours } = form.values;
+
+  function setHours(workerId: string, hours: string): void {
+    form.changeValues({
+      laborLines: laborLines.map((line) =>
+        line.workerId === workerId ? { workerId, hours } : line,
+      ),
+    });
+  }
+
+  function addWorker(workerId: string): void {
+    // A crew usually works the same hours, so a new row starts with those of the first.
+    form.changeValues({
+      laborLines: [...laborLines, { workerId, hours: laborLines[0]?.hours ?? "" }],
+    });
+  }
+
+  function removeWorker(workerId: string): void {
+    form.changeValues({ laborLines: laborLines.filter((line) => line.workerId !== workerId) });
+  }
+
+  return (
+    <RowCard>
+      {laborLines.map(({ workerId, hours }, index) => (
+        <HoursRow
+          key={workerId}
+          {...form.bindInput(`hours.${workerId}`)}
+          title={getWorkerName(workerId)}
+          inputLabel={getHoursLabel(workerId)}
+          caption={getWorkerCaption(workerId)}
+          value={hours}
+          onChangeText={(text) => setHours(workerId, text)}
+          autoFocus={focusesFirstRow && index === 0 && hours === ""}
+          onRemove={
+            laborLines.length > 1 && canRemoveWorker(workerId)
+              ? () => removeWorker(workerId)
+              : undefined
+          }
+        />
+      ))}
+      <HoursRow
+        {...form.bindInput("driveHours")}
+        title={t("labor.drive")}
+        inputLabel={t("field.driveHours")}
+        caption={driveCaption}
+        value={driveHours}
+        onChangeText={(text) => form.changeValues({ driveHours: text })}
+      />
+      {laborLines.length < MAX_WORKERS_PER_JOB && (
+        <AddWorkerButton laborLines={laborLines} onAdd={addWorker} />
+      )}
+    </RowCard>
+  );
+}

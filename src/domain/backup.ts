@@ -1,0 +1,40 @@
+import { getElapsedDays, type Timestamp } from "../lib/calendar";
+import type { Business } from "./business";
+import type { Client } from "./clients";
+import type { JobLaborRecord, JobRecord } from "./jobRecords";
+
+export const BACKUP_FORMAT_VERSION = 1;
+
+export const MAX_BACKUP_BYTES = 64 * 1024 * 1024;
+
+export const REMINDER_CHANGED_JOB_COUNT = 10;
+
+const REMINDER_INTERVAL_DAYS = 30;
+
+const UNDO_RESTORE_DAYS = 30;
+
+export type BackupFile = Business & {
+  formatVersion: typeof BACKUP_FORMAT_VERSION;
+  exportedAt: Timestamp;
+  clients: Client[];
+  jobs: JobRecord[];
+  jobLabor: JobLaborRecord[];
+};
+
+export type RestoreRequest = { backup: BackupFile; source: "file" | "undo" };
+
+/** intervalStart is the latest of first run, the last export and the last dismissal. */
+export function isBackupReminderDue(
+  changedJobCount: number,
+  intervalStart: Timestamp,
+  now: Date,
+): boolean {
+  return (
+    changedJobCount >= REMINDER_CHANGED_JOB_COUNT &&
+    getElapsedDays(intervalStart, now) >= REMINDER_INTERVAL_DAYS
+  );
+}
+
+export function canUndoRestore(restoredAt: Timestamp, now: Date): boolean {
+  return getElapsedDays(restoredAt, now) <= UNDO_RESTORE_DAYS;
+}

@@ -1,0 +1,37 @@
+import { useRef, useState } from "react";
+
+import { useToastActions } from "@/context/ToastContext";
+
+/** Resolves once the pending render is on screen: the first frame commits it, the second follows. */
+export function waitForPaint(): Promise<void> {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
+  );
+}
+
+/**
+ * Runs action once at a time and shows failureMessage if it throws. isBusy is painted before
+ * action starts, because action can block the JavaScript thread.
+ */
+export function useAsyncAction(action: () => Promise<void> | void, failureMessage: string) {
+  const { showToast } = useToastActions();
+  const [isBusy, setIsBusy] = useState(false);
+  const isRunning = useRef(false);
+
+  async function runAction(): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setIsBusy(true);
+    try {
+      await waitForPaint();
+      await action();
+    } catch {
+      showToast({ message: failureMessage, kind: "error" });
+    } finally {
+      isRunning.current = false;
+      setIsBusy(false);
+    }
+  }
+
+  return { runAction, isBusy };
+}

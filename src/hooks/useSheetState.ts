@@ -1,0 +1,24 @@
+import { useCallback, useState } from "react";
+import { Keyboard } from "react-native";
+
+export type SheetState = {
+  isOpen: boolean;
+  /** False until the first opening, so that a query for the sheet's content can be deferred. */
+  wasOpened: boolean;
+  open: () => void;
+  close: () => void;
+};
+
+export function useSheetState(): SheetState {
+  const [status, setStatus] = useState<"neverOpened" | "open" | "closed">("neverOpened");
+  const open = useCallback(() => {
+    Keyboard.dismiss();
+    setStatus("open");
+  }, []);
+  return {
+    isOpen: status === "open",
+    wasOpened: status !== "neverOpened",
+    open,
+    close: () => setStatus("closed"),
+  };
+}

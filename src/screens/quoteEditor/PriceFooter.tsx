@@ -1,0 +1,97 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { InputBox, NUMBER_INPUT_PROPS } from "@/components/fields/InputBox";
+import { LinkButton } from "@/components/LinkButton";
+import { StatusLine } from "@/components/StatusLine";
+import { WrapRow } from "@/components/WrapRow";
+import { fonts, sizes, spacing } from "@/constants/theme";
+import { useFormatters } from "@/context/FormatContext";
+import type { MinorUnits } from "@/domain/money";
+import { useLayout } from "@/hooks/useLayout";
+import { useTheme } from "@/hooks/useTheme";
+
+import type { EditorSectionProps } from "./editorProps";
+import { usePriceStatus } from "./usePriceStatus";
+
+/** A longer symbol and price need the room of the inline label. */
+const MAX_LABELED_PRICE_LENGTH = 8;
+
+type PriceFooterProps = EditorSectionProps & {
+  onSelectPrice: (price: MinorUnits) => void;
+  onSave: () => void;
+};
+
+export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFooterProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { currencySymbol } = useFormatters();
+  const { isCompact } = useLayout();
+  const { tone, message, shortcut } = usePriceStatus({ form, evaluation });
+  const { price } = form.values;
+  const isBelowBreakEven =
+    !evaluation.errors.price && evaluation.assessment?.level === "belowBreakEven";
+  const priceStyle = [
+    styles.price,
+    isCompact && styles.compactPrice,
+    { color: isBelowBreakEven ? colors.danger : colors.text },
+  ];
+  const showsLabel = !isCompact && (currencySymbol + price).length <= MAX_LABELED_PRICE_LENGTH;
+
+  return (
+    <>
+      <WrapRow>
+        <StatusLine tone={tone} message={message} refersToField={form.invalidField !== undefined} />
+        {shortcut && (
+          <LinkButton
+            isInline
+            label={shortcut.label}
+            onPress={() => onSelectPrice(shortcut.price)}
+          />
+        )}
+      </WrapRow>
+      <View style={styles.row}>
+        <InputBox
+          {...NUMBER_INPUT_PROPS}
+          ref={form.bindInput("price").ref}
+          label={t("field.price")}
+          placeholder={showsLabel ? undefined : t("field.price")}
+          value={price}
+          onChangeText={(text) => form.changeValues({ price: text })}
+          isInvalid={isBelowBreakEven || form.errors.price !== undefined}
+          leading={
+            <View aria-hidden style={styles.row}>
+              {showsLabel && (
+                <AppText variant="small" weight="medium" color="textSecondary">
+                  {t("field.price")}
+                </AppText>
+              )}
+              <AppText variant="heading" style={priceStyle}>
+                {currencySymbol}
+              </AppText>
+            </View>
+          }
+          style={priceStyle}
+          boxStyle={styles.priceBox}
+        />
+        <Button
+          label={t("common.save")}
+          isDisabled={form.invalidField !== undefined || evaluation.planError !== null}
+          onPress={onSave}
+          style={isCompact ? styles.compactSaveButton : styles.saveButton}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 10 },
+  priceBox: { flex: 1, minHeight: sizes.button, gap: 0 },
+  price: { fontFamily: fonts.bold, fontSize: 20 },
+  compactPrice: { fontSize: 17 },
+  saveButton: { minWidth: 108 },
+  compactSaveButton: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,102 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/components/Card";
+import { FeeAndMarginFields } from "@/components/fields/FeeAndMarginFields";
+import { PaymentMethodPicker } from "@/components/jobForm/PaymentMethodPicker";
+import { Screen } from "@/components/Screen";
+import { Section } from "@/components/Section";
+import { useFormatters } from "@/context/FormatContext";
+import type { ClientQuote } from "@/db/jobRepository";
+import { formatRequiredAmountField } from "@/domain/forms/fieldText";
+import { evaluateQuoteForm, type QuoteForm } from "@/domain/forms/quoteForm";
+import type { LoggedJob } from "@/domain/job";
+import type { MinorUnits } from "@/domain/money";
+import type { RateSnapshots } from "@/domain/rates";
+import { playTapHaptic } from "@/hooks/haptics";
+import { useBusiness } from "@/hooks/queries";
+import { useFormController } from "@/hooks/useFormController";
+import type { FormValues } from "@/hooks/useFormValues";
+import { useLayout } from "@/hooks/useLayout";
+
+import { ClientCard } from "./ClientCard";
+import { CostsSection } from "./CostsSection";
+import { LaborSection } from "./LaborSection";
+import { NotesSection } from "./NotesSection";
+import { PriceBreakdown } from "./PriceBreakdown";
+import { PriceFooter } from "./PriceFooter";
+import { PricePanel } from "./PricePanel";
+
+type QuoteEditorProps = {
+  formValues: FormValues<QuoteForm>;
+  onSave: (clientQuote: ClientQuote) => void;
+  /** When set, client, date and notes are hidden, and Save calls this to reveal them. */
+  onLeaveCalculator?: () => void;
+  /** The rates of the saved job that is being edited. The default is today's rates. */
+  snapshots?: RateSnapshots | null;
+  /** The job that is being edited, if it is logged. */
+  loggedJob?: LoggedJob;
+  notice?: ReactNode;
+};
+
+export function QuoteEditor({
+  formValues,
+  onSave,
+  onLeaveCalculator,
+  snapshots = null,
+  loggedJob,
+  notice,
+}: QuoteEditorProps) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const { fieldFormat } = useFormatters();
+  const { canPinContent } = useLayout();
+  const evaluation = evaluateQuoteForm(formValues.values, business, snapshots, fieldFormat);
+  const form = useFormController(formValues, evaluation.errors);
+  const isCalculator = onLeaveCalculator !== undefined;
+
+  function selectPrice(price: MinorUnits): void {
+    playTapHaptic();
+    form.changeValues({ price: formatRequiredAmountField(price, fieldFormat) });
+  }
+
+  function submitForm(): void {
+    const isValid = form.validateFields();
+    if (isCalculator) onLeaveCalculator();
+    else if (isValid) onSave({ nickname: evaluation.nickname, quote: evaluation.quote });
+  }
+
+  const pricePanel = <PricePanel evaluation={evaluation} onSelectPrice={selectPrice} />;
+  return (
+    <Screen
+      pinnedContent={canPinContent && pricePanel}
+      footer={
+        <PriceFooter
+          form={form}
+          evaluation={evaluation}
+          onSelectPrice={selectPrice}
+          onSave={submitForm}
+        />
+      }
+    >
+      {!canPinContent && pricePanel}
+      {notice}
+      {!isCalculator && <ClientCard form={form} showsStatus={!loggedJob} />}
+      <LaborSection
+        form={form}
+        evaluation={evaluation}
+        loggedJob={loggedJob}
+        focusesHours={isCalculator}
+      />
+      <CostsSection form={form} evaluation={evaluation} />
+      <Section title={t("editor.feesAndMargin")}>
+        <Card>
+          <PaymentMethodPicker form={form} />
+          <FeeAndMarginFields bindField={form.bindField} hidesFees={form.values.isCash} />
+        </Card>
+      </Section>
+      <PriceBreakdown evaluation={evaluation} />
+      {!isCalculator && <NotesSection form={form} />}
+    </Screen>
+  );
+}

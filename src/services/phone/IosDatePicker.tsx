@@ -1,0 +1,43 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Modal, Pressable, StyleSheet, useColorScheme, View } from "react-native";
+
+import { darkColors, lightColors, radii, spacing } from "@/constants/theme";
+import { getCalendarDate, getLocalNoon } from "@/lib/calendar";
+
+import type { DatePickerProps } from "../services";
+
+export function IosDatePicker({ value, onChange, renderTrigger }: DatePickerProps) {
+  const { t } = useTranslation();
+  const colors = useColorScheme() === "dark" ? darkColors : lightColors;
+  const [isOpen, setIsOpen] = useState(false);
+  const closePicker = () => setIsOpen(false);
+
+  return (
+    <>
+      {renderTrigger(() => setIsOpen(true))}
+      <Modal transparent animationType="fade" visible={isOpen} onRequestClose={closePicker}>
+        <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+          <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={closePicker} />
+          <View style={[styles.card, { backgroundColor: colors.surface }]}>
+            {/* The month and year wheels also change the value, so a change does not close it. */}
+            <DateTimePicker
+              mode="date"
+              display="inline"
+              accentColor={colors.accent}
+              value={getLocalNoon(value)}
+              onValueChange={(_event, date) => onChange(getCalendarDate(date))}
+            />
+            <Button title={t("common.done")} color={colors.accent} onPress={closePicker} />
+          </View>
+        </View>
+      </Modal>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: "center", justifyContent: "center" },
+  card: { borderRadius: radii.card, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,20 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { QuoteForm } from "@/domain/forms/quoteForm";
+
+/** Only the fields that the user changed. The others follow today's date and the defaults. */
+export type QuoteDraft = Partial<QuoteForm>;
+
+const initialState: QuoteDraft = {};
+
+export const quoteDraftSlice = createSlice({
+  name: "quoteDraft",
+  initialState,
+  reducers: {
+    changeDraft: (draft, action: PayloadAction<QuoteDraft>) => ({ ...draft, ...action.payload }),
+    replaceDraft: (_draft, action: PayloadAction<QuoteDraft>) => action.payload,
+    clearDraft: () => initialState,
+  },
+});
+
+export const { changeDraft, replaceDraft, clearDraft } = quoteDraftSlice.actions;
