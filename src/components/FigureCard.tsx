@@ -1,22 +1,32 @@
-import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
+import type { Trend } from "@/domain/clients";
 import type { MinorUnits } from "@/domain/money";
 
 import { AppText } from "./AppText";
 import { Card } from "./Card";
 import { FittedAmount } from "./FittedAmount";
+import { TrendIcon } from "./TrendIcon";
 import { WrapRow } from "./WrapRow";
 
-type FigureCardProps = { label: string; amount: MinorUnits | null; accessory?: ReactNode };
+type FigureCardProps = { label: string; amount: MinorUnits | null; trend?: Trend | null };
 
 /** One statistic, sized for half of a row. */
-export function FigureCard({ label, amount, accessory }: FigureCardProps) {
+export function FigureCard({ label, amount, trend }: FigureCardProps) {
+  const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const amountText = amount === null ? "–" : formatMoney(amount);
+  const trendText = trend ? `, ${t(`trend.${trend}`)}` : "";
   return (
-    <Card style={styles.card}>
+    <Card
+      accessible
+      role="group"
+      aria-label={`${label}, ${amountText}${trendText}`}
+      style={styles.card}
+    >
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -26,9 +36,9 @@ export function FigureCard({ label, amount, accessory }: FigureCardProps) {
           color={amount !== null && amount < 0 ? "danger" : "text"}
           isHalfWidth
         >
-          {amount === null ? "–" : formatMoney(amount)}
+          {amountText}
         </FittedAmount>
-        {accessory}
+        {trend && <TrendIcon trend={trend} size={20} />}
       </WrapRow>
     </Card>
   );

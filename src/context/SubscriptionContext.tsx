@@ -1,8 +1,8 @@
 import { useEffect, useState, type PropsWithChildren } from "react";
 
 import { saveEntitlement } from "@/db/entitlementRepository";
-import { useDatabaseWrite } from "@/hooks/useDatabaseWrite";
 import { subscribeToForeground } from "@/hooks/appState";
+import { useDatabaseWrite } from "@/hooks/useDatabaseWrite";
 import {
   createSubscriptionManager,
   type SubscriptionManager,

@@ -14,7 +14,7 @@ import { NEWEST_FIRST, selectJobs } from "./jobRows";
 // Equivalent to status = 'logged', and answered by the jobsByClient index alone.
 const IS_LOGGED = "jobs.actualProfit IS NOT NULL";
 
-export type UpcomingJob = Pick<Job, "id" | "date" | "quotedPrice">;
+type UpcomingJob = Pick<Job, "id" | "date" | "quotedPrice">;
 
 export type ClientDetail = {
   summary: ClientSummary;

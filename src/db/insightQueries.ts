@@ -16,7 +16,7 @@ const CHART_MONTH_COUNT = 6;
 
 const LOGGED_IN_MONTH = "WHERE status = 'logged' AND date BETWEEN ? AND ?";
 
-export type MonthProfit = { month: CalendarMonth; profit: MinorUnits };
+type MonthProfit = { month: CalendarMonth; profit: MinorUnits };
 
 export type MonthInsights = {
   summary: MonthSummary | null;

@@ -5,7 +5,7 @@ import { createSearchKey } from "@/lib/textKeys";
 import type { Database, SqlValue, StoredRow } from "./database";
 import { NEWEST_FIRST } from "./jobRows";
 
-export const JOB_PAGE_SIZE = 30;
+const JOB_PAGE_SIZE = 30;
 
 /** The sort key of the last job of the previous page. */
 export type JobCursor = Pick<JobSummary, "date" | "createdAt" | "id">;

@@ -1,6 +1,6 @@
-import { joinJobRecords, type JobLaborRecord, type JobRecord } from "@/domain/jobRecords";
 import type { Job } from "@/domain/job";
 import { getActualInputs, getPlanInputs } from "@/domain/jobFigures";
+import { joinJobRecords, type JobLaborRecord, type JobRecord } from "@/domain/jobRecords";
 import { calculatePaidHours } from "@/domain/pricing";
 import { compareWithPlan, isBelowPlan } from "@/domain/variance";
 import { createSearchKey } from "@/lib/textKeys";

@@ -1,9 +1,9 @@
 import * as z from "zod/mini";
 
-import { BACKUP_FORMAT_VERSION, MAX_BACKUP_BYTES, type BackupFile } from "../domain/backup";
-import type { Result } from "../lib/result";
 import { isBackupConsistent } from "./backupIntegrity";
 import { backupSchema } from "./backupSchema";
+import { BACKUP_FORMAT_VERSION, MAX_BACKUP_BYTES, type BackupFile } from "../domain/backup";
+import type { Result } from "../lib/result";
 
 export type BackupError = "notABackup" | "damaged" | "newerVersion" | "tooLarge";
 

@@ -1,8 +1,8 @@
 import escapeHtml from "escape-html";
 import type { TFunction } from "i18next";
 
-import { lightColors } from "../constants/theme";
 import type { QuoteFacts } from "./quoteFacts";
+import { lightColors } from "../constants/theme";
 
 /** More lines of notes than this would push the price onto a second page. */
 const MAX_NOTE_LINE_COUNT = 10;

@@ -1,7 +1,7 @@
-import { getElapsedDays, type Timestamp } from "../lib/calendar";
 import type { Business } from "./business";
 import type { Client } from "./clients";
 import type { JobLaborRecord, JobRecord } from "./jobRecords";
+import { getElapsedDays, type Timestamp } from "../lib/calendar";
 
 export const BACKUP_FORMAT_VERSION = 1;
 

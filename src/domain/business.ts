@@ -1,7 +1,7 @@
-import type { DecimalString } from "../lib/decimal";
 import type { Mileage } from "./distance";
 import type { MinorUnits } from "./money";
 import type { FeeTerms } from "./pricing";
+import type { DecimalString } from "../lib/decimal";
 
 export type Settings = FeeTerms &
   Mileage & {

@@ -1,9 +1,9 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
+import { calculateAmountPerHour, type MinorUnits } from "./money";
 import type { Timestamp } from "../lib/calendar";
 import { divideRoundingHalfUp, type DecimalString } from "../lib/decimal";
 import { createNicknameKey, createSearchKey } from "../lib/textKeys";
-import { calculateAmountPerHour, type MinorUnits } from "./money";
 
 const UNDERPRICED_MARGIN_POINTS = 5;
 const MAX_SUGGESTION_COUNT = 6;

@@ -1,7 +1,7 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
-import { divideDecimals, type DecimalString } from "../lib/decimal";
 import { QUANTITY_FRACTION_DIGITS } from "./limits";
+import { divideDecimals, type DecimalString } from "../lib/decimal";
 
 export const DISTANCE_UNITS = ["mi", "km"] as const;
 

@@ -1,4 +1,3 @@
-import { sumDecimals } from "../lib/decimal";
 import type { LoggedJob } from "./job";
 import { calculateWorkerPay, getActualInputs } from "./jobFigures";
 import {
@@ -15,6 +14,7 @@ import {
   REASON_CATEGORIES,
   type BelowPlanReason,
 } from "./variance";
+import { sumDecimals } from "../lib/decimal";
 
 const TOP_REASON_COUNT = 3;
 
@@ -27,7 +27,7 @@ export type MonthTotals = {
   medianProfit: MinorUnits;
 };
 
-export type ReasonTotal = BelowPlanReason & { jobCount: number };
+type ReasonTotal = BelowPlanReason & { jobCount: number };
 
 export type OwnerEarnings = {
   pay: MinorUnits;

@@ -1,8 +1,8 @@
-import type { CalendarDate, CalendarMonth, Timestamp } from "../lib/calendar";
-import type { DecimalString } from "../lib/decimal";
 import type { Mileage } from "./distance";
 import type { MinorUnits } from "./money";
 import type { FeeTerms } from "./pricing";
+import type { CalendarDate, CalendarMonth, Timestamp } from "../lib/calendar";
+import type { DecimalString } from "../lib/decimal";
 
 export const UNLOGGED_STATUSES = ["quote", "planned"] as const;
 export const JOB_STATUSES = [...UNLOGGED_STATUSES, "logged"] as const;

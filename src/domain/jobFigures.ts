@@ -1,4 +1,3 @@
-import type { DecimalString } from "../lib/decimal";
 import type { Actuals, JobPlan, WorkerRate } from "./job";
 import type { MinorUnits } from "./money";
 import {
@@ -10,6 +9,7 @@ import {
   type CostInputs,
   type ProfitBreakdown,
 } from "./pricing";
+import type { DecimalString } from "../lib/decimal";
 
 type JobCostInputs = Omit<CostInputs, "laborLines"> & {
   laborLines: (WorkerRate & { hours: DecimalString })[];

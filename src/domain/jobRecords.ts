@@ -1,5 +1,5 @@
-import { groupByKey } from "../lib/collections";
 import type { Job, LoggedJob, UnloggedJob } from "./job";
+import { groupByKey } from "../lib/collections";
 
 /** A job without its labor lines, as the jobs table and the backup file hold it. */
 export type JobRecord = Omit<UnloggedJob, "laborLines"> | Omit<LoggedJob, "laborLines">;

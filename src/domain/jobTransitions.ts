@@ -1,6 +1,3 @@
-import type { CalendarDate } from "../lib/calendar";
-import { isPositive } from "../lib/decimal";
-import { createId } from "../lib/id";
 import type { Business } from "./business";
 import {
   findLaborLine,
@@ -14,6 +11,9 @@ import {
 } from "./job";
 import { calculateFee } from "./pricing";
 import { applyCurrentRates } from "./rates";
+import type { CalendarDate } from "../lib/calendar";
+import { isPositive } from "../lib/decimal";
+import { createId } from "../lib/id";
 
 const NO_ACTUALS = {
   actualSupplies: null,

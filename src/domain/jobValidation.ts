@@ -1,8 +1,8 @@
-import { isPositive } from "../lib/decimal";
 import type { ActualLabor, JobPlan } from "./job";
 import { getPlanInputs } from "./jobFigures";
 import { MAX_AMOUNT, MAX_WORKERS_PER_JOB } from "./limits";
 import { calculateCosts, calculateTargetPrice, canCoverCosts } from "./pricing";
+import { isPositive } from "../lib/decimal";
 
 export type PlanError = "feesAndMarginTooHigh" | "noHours" | "tooManyWorkers" | "priceTooLarge";
 

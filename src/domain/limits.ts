@@ -1,6 +1,6 @@
+import type { MinorUnits } from "./money";
 import { compareDecimals, type DecimalString } from "../lib/decimal";
 import type { ParseDecimalError } from "../lib/parseDecimal";
-import type { MinorUnits } from "./money";
 
 // Forms and backup files are validated against the same limits, so that saved data always restores.
 

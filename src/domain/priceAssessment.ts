@@ -1,8 +1,8 @@
-import type { DecimalString } from "../lib/decimal";
 import type { JobPlan } from "./job";
 import { calculatePlanFigures, calculateWorkerPay, getPlanInputs } from "./jobFigures";
 import { calculateAmountPerHour, calculateMarginPercent, type MinorUnits } from "./money";
 import { calculateBreakEvenPrice, calculateTargetPrice, type ProfitBreakdown } from "./pricing";
+import type { DecimalString } from "../lib/decimal";
 
 export type PriceLevel = "belowBreakEven" | "belowTarget" | "atTarget";
 

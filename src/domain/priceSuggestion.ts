@@ -1,12 +1,3 @@
-import { countDaysBetween, type CalendarDate } from "../lib/calendar";
-import { getCurrencyDigits } from "../lib/currencies";
-import {
-  divideDecimals,
-  divideRoundingHalfUp,
-  isPositive,
-  sumDecimals,
-  type DecimalString,
-} from "../lib/decimal";
 import type { Business } from "./business";
 import { convertDistance } from "./distance";
 import { findLaborLine, type LoggedJob, type Quote } from "./job";
@@ -16,6 +7,15 @@ import { QUANTITY_FRACTION_DIGITS } from "./limits";
 import { calculateMean, getMiddleValues, sumAmounts, type MinorUnits } from "./money";
 import { calculateTargetPrice, roundUpPrice } from "./pricing";
 import { applyCurrentRates, getCurrentRate } from "./rates";
+import { countDaysBetween, type CalendarDate } from "../lib/calendar";
+import { getCurrencyDigits } from "../lib/currencies";
+import {
+  divideDecimals,
+  divideRoundingHalfUp,
+  isPositive,
+  sumDecimals,
+  type DecimalString,
+} from "../lib/decimal";
 
 /** How many logged jobs, and how many distinct logged dates, a VisitHistory holds at most. */
 export const VISIT_HISTORY_LENGTH = 6;

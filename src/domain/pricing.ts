@@ -1,5 +1,6 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
+import { sumAmounts, type MinorUnits } from "./money";
 import {
   divideRoundingHalfUp,
   divideRoundingUp,
@@ -8,7 +9,6 @@ import {
   sumDecimals,
   type DecimalString,
 } from "../lib/decimal";
-import { sumAmounts, type MinorUnits } from "./money";
 
 export type FeeTerms = { feePercent: DecimalString; fixedFee: MinorUnits };
 

@@ -1,10 +1,10 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
-import { compareDecimals, divideRoundingHalfUp } from "../lib/decimal";
 import { getWorker, type Business, type Settings } from "./business";
 import type { Mileage } from "./distance";
 import type { WorkerRate } from "./job";
 import type { MinorUnits } from "./money";
+import { compareDecimals, divideRoundingHalfUp } from "../lib/decimal";
 
 export type RateSnapshots = Mileage & { laborLines: WorkerRate[] };
 

@@ -1,4 +1,3 @@
-import { subtractDecimals, type DecimalString } from "../lib/decimal";
 import type { LoggedJob } from "./job";
 import {
   calculateActualFigures,
@@ -8,6 +7,7 @@ import {
 } from "./jobFigures";
 import type { MinorUnits } from "./money";
 import { calculatePaidHours, type ProfitBreakdown } from "./pricing";
+import { subtractDecimals, type DecimalString } from "../lib/decimal";
 
 /** The rows of the plan and actual table, in display order. */
 export const FIGURE_CATEGORIES = [

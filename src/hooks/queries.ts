@@ -1,5 +1,5 @@
-import { findBusiness, getBusiness } from "@/db/businessRepository";
 import { getBackupStatus } from "@/db/backupStatusRepository";
+import { findBusiness, getBusiness } from "@/db/businessRepository";
 import { findClient } from "@/db/clientRepository";
 import { findEntitlement } from "@/db/entitlementRepository";
 import { findJobWithClient, hasJobs } from "@/db/jobRepository";

@@ -1,4 +1,4 @@
-import Big, { type BigSource } from "big.js";
+import { Big, type BigSource, type RoundingMode } from "big.js";
 
 /** An exact decimal in plain notation with a point, such as "2.5". */
 export type DecimalString = string;
@@ -7,7 +7,7 @@ export type DecimalString = string;
 const IntegerBig = Big();
 IntegerBig.DP = 0;
 
-function divideToInteger(dividend: BigSource, divisor: BigSource, mode: Big.RoundingMode): number {
+function divideToInteger(dividend: BigSource, divisor: BigSource, mode: RoundingMode): number {
   IntegerBig.RM = mode;
   const quotient = IntegerBig(dividend).div(divisor);
   return quotient.eq(0) ? 0 : quotient.toNumber();

@@ -8,9 +8,9 @@ import { createSearchKey } from "@/lib/textKeys";
 
 import { AppText } from "../AppText";
 import { Divider } from "../Divider";
-import { SearchField } from "../fields/SearchField";
 import { ChoiceRow, type Choice } from "./ChoiceRow";
 import { Sheet } from "./Sheet";
+import { SearchField } from "../fields/SearchField";
 
 type ChoiceSheetProps = {
   title: string;

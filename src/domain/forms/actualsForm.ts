@@ -11,7 +11,7 @@ import { createFieldReader, type FieldErrors } from "./fieldReader";
 import { formatAmountField, formatQuantityField, type FieldFormat } from "./fieldText";
 import type { LaborField, LaborFields } from "./laborFields";
 
-export type ActualsTextField = "supplies" | "distance" | "otherCosts" | "amountReceived" | "tip";
+type ActualsTextField = "supplies" | "distance" | "otherCosts" | "amountReceived" | "tip";
 
 export type ActualsField = ActualsTextField | LaborField | "paymentFee";
 

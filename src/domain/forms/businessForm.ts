@@ -14,7 +14,7 @@ import {
 
 const REGIONS_USING_MILES = ["US", "GB", "PR", "GU", "VI", "LR", "MM"];
 
-export type BusinessTextField =
+type BusinessTextField =
   | "businessName"
   | "ownerRate"
   | "supplies"

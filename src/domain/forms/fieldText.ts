@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
 import { isPositive, shiftDecimalPoint, type DecimalString } from "../../lib/decimal";
 import type { MinorUnits } from "../money";

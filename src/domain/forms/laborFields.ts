@@ -1,4 +1,4 @@
-import Big from "big.js";
+import { Big } from "big.js";
 
 import type { Business } from "../business";
 import { MAX_QUANTITY } from "../limits";

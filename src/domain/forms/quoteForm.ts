@@ -17,7 +17,7 @@ import {
 } from "./fieldText";
 import type { LaborField, LaborFields } from "./laborFields";
 
-export type QuoteTextField =
+type QuoteTextField =
   | "nickname"
   | "supplies"
   | "distance"

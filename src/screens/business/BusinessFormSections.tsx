@@ -11,8 +11,8 @@ import { FormatProvider } from "@/context/FormatContext";
 
 import { CrewSection } from "./CrewSection";
 import { CurrencyField } from "./CurrencyField";
-import type { BusinessFormController } from "./useBusinessForm";
 import { TravelSection } from "./TravelSection";
+import type { BusinessFormController } from "./useBusinessForm";
 import { UsualCostsSection } from "./UsualCostsSection";
 
 type BusinessFormSectionsProps = { form: BusinessFormController; focusesBusinessName?: boolean };

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -8,7 +8,6 @@ import { ProfitChart } from "@/components/chart/ProfitChart";
 import { Columns } from "@/components/Columns";
 import { FigureCard } from "@/components/FigureCard";
 import { Notice } from "@/components/Notice";
-import { TrendIcon } from "@/components/TrendIcon";
 import { WrapRow } from "@/components/WrapRow";
 import { brandColors, spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
@@ -46,13 +45,7 @@ export function ClientStatistics({ detail: { summary, history } }: { detail: Cli
         <FigureCard
           label={t("client.latestProfitPerHour")}
           amount={summary.latestProfitPerHour}
-          accessory={
-            summary.trend && (
-              <View accessible role="img" aria-label={t(`trend.${summary.trend}`)}>
-                <TrendIcon trend={summary.trend} size={20} />
-              </View>
-            )
-          }
+          trend={summary.trend}
         />
       </Columns>
       <Card style={styles.chartCard}>

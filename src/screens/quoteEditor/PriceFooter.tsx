@@ -30,7 +30,7 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
   const { currencySymbol } = useFormatters();
   const { isCompact } = useLayout();
   const { tone, message, shortcut } = usePriceStatus({ form, evaluation });
-  const { price } = form.values;
+  const { error, ...priceBinding } = form.bindField("price");
   const isBelowBreakEven =
     !evaluation.errors.price && evaluation.assessment?.level === "belowBreakEven";
   const priceStyle = [
@@ -38,7 +38,8 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
     isCompact && styles.compactPrice,
     { color: isBelowBreakEven ? colors.danger : colors.text },
   ];
-  const showsLabel = !isCompact && (currencySymbol + price).length <= MAX_LABELED_PRICE_LENGTH;
+  const showsLabel =
+    !isCompact && (currencySymbol + priceBinding.value).length <= MAX_LABELED_PRICE_LENGTH;
 
   return (
     <>
@@ -55,12 +56,11 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
       <View style={styles.row}>
         <InputBox
           {...NUMBER_INPUT_PROPS}
-          ref={form.bindInput("price").ref}
+          {...priceBinding}
           label={t("field.price")}
           placeholder={showsLabel ? undefined : t("field.price")}
-          value={price}
-          onChangeText={(text) => form.changeValues({ price: text })}
-          isInvalid={isBelowBreakEven || form.errors.price !== undefined}
+
+          isInvalid={isBelowBreakEven || error !== undefined}
           leading={
             <View aria-hidden style={styles.row}>
               {showsLabel && (

@@ -12,7 +12,6 @@ import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import type { QuoteEvaluation } from "@/domain/forms/quoteForm";
 import type { MinorUnits } from "@/domain/money";
-import { useLayout } from "@/hooks/useLayout";
 
 type PricePanelProps = { evaluation: QuoteEvaluation; onSelectPrice: (price: MinorUnits) => void };
 
