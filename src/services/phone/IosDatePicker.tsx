@@ -1,9 +1,9 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Modal, Pressable, StyleSheet, useColorScheme, View } from "react-native";
+import { Modal, Pressable, StyleSheet, Text, useColorScheme, View } from "react-native";
 
-import { darkColors, lightColors, radii, spacing } from "@/constants/theme";
+import { darkColors, lightColors, radii, sizes, spacing, typography } from "@/constants/theme";
 import { getCalendarDate, getLocalNoon } from "@/lib/calendar";
 
 import type { DatePickerProps } from "../services";
@@ -20,7 +20,11 @@ export function IosDatePicker({ value, onChange, renderTrigger }: DatePickerProp
       <Modal transparent animationType="fade" visible={isOpen} onRequestClose={closePicker}>
         <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
           <Pressable accessible={false} style={StyleSheet.absoluteFill} onPress={closePicker} />
-          <View style={[styles.card, { backgroundColor: colors.surface }]}>
+          <View
+            accessibilityViewIsModal
+            onAccessibilityEscape={closePicker}
+            style={[styles.card, { backgroundColor: colors.surface }]}
+          >
             {/* The month and year wheels also change the value, so a change does not close it. */}
             <DateTimePicker
               mode="date"
@@ -29,7 +33,18 @@ export function IosDatePicker({ value, onChange, renderTrigger }: DatePickerProp
               value={getLocalNoon(value)}
               onValueChange={(_event, date) => onChange(getCalendarDate(date))}
             />
-            <Button title={t("common.done")} color={colors.accent} onPress={closePicker} />
+            <Pressable
+              role="button"
+              onPress={closePicker}
+              style={({ pressed }) => [styles.doneButton, pressed && styles.pressed]}
+            >
+              <Text
+                maxFontSizeMultiplier={2}
+                style={[typography.heading, { color: colors.accent }]}
+              >
+                {t("common.done")}
+              </Text>
+            </Pressable>
           </View>
         </View>
       </Modal>
@@ -40,4 +55,6 @@ export function IosDatePicker({ value, onChange, renderTrigger }: DatePickerProp
 const styles = StyleSheet.create({
   backdrop: { flex: 1, alignItems: "center", justifyContent: "center" },
   card: { borderRadius: radii.card, paddingVertical: spacing.sm },
+  doneButton: { minHeight: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  pressed: { opacity: 0.5 },
 });

@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import { printToFileAsync, type FilePrintOptions } from "expo-print";
 import { Platform } from "react-native";
 
@@ -26,6 +27,10 @@ export const pdfPrinter: PdfPrinter = {
       }),
       PRINT_TIMEOUT_MS,
     );
+    // expo-print writes a new file on every call and never deletes one.
+    const temporaryFile = new File(uri);
+    if (temporaryFile.exists) temporaryFile.delete();
+
     if (!base64) throw new Error(`printToFileAsync returned no base64 for ${uri}`);
     return base64;
   },

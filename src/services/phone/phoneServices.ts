@@ -7,13 +7,13 @@ import { dialogs } from "./dialogs";
 import { documentPicker } from "./documentPicker";
 import { IosDatePicker } from "./IosDatePicker";
 import { pdfPrinter } from "./pdfPrinter";
-import { sharing } from "./sharing";
+import { createSharing } from "./sharing";
 import { openSubscriptionSettings } from "./subscriptionSettings";
 
 /** The entry point chooses billing. */
 export const phoneServices: Omit<Services, "billing"> = {
   openDatabase,
-  sharing,
+  sharing: createSharing(),
   documentPicker,
   pdfPrinter,
   dialogs,
