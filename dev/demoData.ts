@@ -12,7 +12,7 @@ import { createId } from "@/lib/id";
 
 import { DEMO_CLIENTS, type DemoClient } from "./demoClients";
 
-const FIELD_FORMAT = { decimalSeparator: ".", currencyDigits: 2 };
+export const FIELD_FORMAT = { decimalSeparator: ".", currencyDigits: 2 };
 
 export function createDemoBusiness(): Business {
   return {

@@ -10,6 +10,7 @@ test("first run", async ({ app, page, captureState }) => {
   await app.fillField("currency.search", "peso");
   await captureState("business-currency-search");
   await app.press("common.close");
+  await page.getByRole("radio", { name: "ARS" }).waitFor({ state: "detached" });
 
   await app.press("overhead.open");
   await app.fillField("overhead.monthlyBills", "310");

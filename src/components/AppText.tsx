@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { fonts, typography, type ColorName } from "@/constants/theme";
+import { fonts, MAX_FONT_SCALE, typography, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 
 export type AppTextProps = TextProps & {
@@ -25,7 +25,7 @@ export function AppText({
   return (
     <Text
       // Headlines are already large, and would otherwise break inside words.
-      maxFontSizeMultiplier={typography[variant].fontSize > 20 ? 1.4 : 2}
+      maxFontSizeMultiplier={typography[variant].fontSize > 20 ? 1.4 : MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -9,7 +9,8 @@ import { Divider } from "./Divider";
 import { estimateAmountWidth } from "./textWidth";
 import { WrapRow } from "./WrapRow";
 
-const MIN_LABEL_WIDTH = 72;
+const MIN_LABEL_WIDTH = 78;
+const TITLE_CHARACTER_WIDTH = 6;
 
 export type TableCell = { text: string; color?: ColorName; isBold?: boolean };
 
@@ -24,9 +25,7 @@ export function DataTable({ columnTitles, rows }: DataTableProps) {
     const cellWidths = rows.map((row) =>
       estimateAmountWidth(row.cells[index]?.text ?? "", typography.small.fontSize),
     );
-    return (
-      Math.max(estimateAmountWidth(title, typography.micro.fontSize), ...cellWidths) + spacing.xs
-    );
+    return Math.max(title.length * TITLE_CHARACTER_WIDTH, ...cellWidths) + spacing.xs;
   });
   const tableWidth = columnWidths.reduce((total, width) => total + width, MIN_LABEL_WIDTH);
   const isStacked = tableWidth * fontScale > cardContentWidth;

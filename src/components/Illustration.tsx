@@ -3,6 +3,7 @@ import { Circle, G, Path, Rect, Svg } from "react-native-svg";
 
 import { SPARKLE_PATH } from "@/constants/logo";
 import { tones, type Tone } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/hooks/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -18,13 +19,15 @@ export type IllustrationProps = {
 
 export function Illustration({ subject, tone = "accent" }: IllustrationProps) {
   const { colors } = useTheme();
+  const scale = useLayout().isCompact ? 0.6 : 1;
+  const size = { width: WIDTH * scale, height: HEIGHT * scale };
   const { foreground, background } = tones[tone];
   const lineColor = colors[tone === "accent" ? "primary" : foreground];
   const cardProps = { fill: colors.surface, stroke: lineColor, strokeWidth: 3 };
 
   return (
-    <View aria-hidden style={styles.container}>
-      <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.container, size]}>
+      <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} style={StyleSheet.absoluteFill}>
         <Circle cx={90} cy={82} r={78} fill={colors[background]} />
         <G fill={lineColor}>
           {subject === "quote" ? (
@@ -42,16 +45,20 @@ export function Illustration({ subject, tone = "accent" }: IllustrationProps) {
           ) : (
             <Rect x={48} y={40} width={84} height={84} rx={22} {...cardProps} />
           )}
-          <Path d={SPARKLE_PATH} transform="translate(150 38) scale(1.5)" />
-          <Path d={SPARKLE_PATH} transform="translate(28 106)" />
-          <Path d={SPARKLE_PATH} transform="translate(164 66) scale(0.6)" opacity={0.5} />
+          {tone !== "danger" && (
+            <>
+              <Path d={SPARKLE_PATH} transform="translate(150 38) scale(1.5)" />
+              <Path d={SPARKLE_PATH} transform="translate(28 106)" />
+              <Path d={SPARKLE_PATH} transform="translate(164 66) scale(0.6)" opacity={0.5} />
+            </>
+          )}
         </G>
       </Svg>
-      {subject !== "quote" && <Icon name={subject} color={foreground} size={38} />}
+      {subject !== "quote" && <Icon name={subject} color={foreground} size={38 * scale} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { width: WIDTH, height: HEIGHT, alignItems: "center", justifyContent: "center" },
+  container: { alignItems: "center", justifyContent: "center" },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "@/constants/theme";
+import { useLayout } from "@/hooks/useLayout";
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
@@ -26,6 +27,7 @@ export function PillButton({
   isToggle,
 }: PillButtonProps) {
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const color = isActive ? "accent" : "text";
   const pillColors = isActive
     ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
@@ -38,10 +40,10 @@ export function PillButton({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.pill, pillColors]}>
+      <View style={[styles.pill, isCompact && styles.compactPill, pillColors]}>
         {leadingIcon && <Icon name={leadingIcon} color={color} size={15} />}
         <AppText
-          variant="small"
+          variant={isCompact ? "caption" : "small"}
           weight="medium"
           color={color}
           numberOfLines={1}
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     borderWidth: 1,
   },
+  compactPill: { paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

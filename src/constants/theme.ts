@@ -107,14 +107,16 @@ export const fonts = {
   bold: "Inter_700Bold",
 };
 
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 46, letterSpacing: -1 },
   title: { fontFamily: fonts.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.7 },
   figure: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 24 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22, letterSpacing: -0.18 },
+  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: -0.1 },
   chip: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   micro: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 14 },
   sectionLabel: {

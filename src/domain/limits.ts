@@ -37,7 +37,7 @@ export type TextKind = keyof typeof TEXT_LIMITS;
 
 export type FieldError =
   | { code: Exclude<ParseDecimalError, "tooManyDecimals"> }
-  | { code: "required" | "zero" | "invalidCharacter" | "duplicateNickname" }
+  | { code: "required" | "zero" | "clockTime" | "invalidCharacter" | "duplicateNickname" }
   | { code: "tooManyDecimals"; maxFractionDigits: number }
   | { code: "tooLarge"; max: DecimalString }
   | { code: "tooLong"; maxLength: number };

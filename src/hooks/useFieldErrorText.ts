@@ -18,10 +18,10 @@ export function useFieldErrorText(label: string, error: FieldError | undefined):
         return t("fieldError.tooLarge", { max: formatDecimal(fieldError.max) });
       case "tooLong":
         return t("fieldError.tooLong", { max: fieldError.maxLength });
-      case "ambiguous":
-        return t("fieldError.ambiguous", { decimalSeparator: fieldFormat.decimalSeparator });
       default:
-        return t(`fieldError.${fieldError.code}`);
+        return t(`fieldError.${fieldError.code}`, {
+          decimalSeparator: fieldFormat.decimalSeparator,
+        });
     }
   }
 

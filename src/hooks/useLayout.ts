@@ -1,6 +1,6 @@
 import { useWindowDimensions } from "react-native";
 
-import { spacing } from "@/constants/theme";
+import { MAX_FONT_SCALE, spacing } from "@/constants/theme";
 
 const MAX_PHONE_WIDTH = 430;
 const MIN_REGULAR_WIDTH = 360;
@@ -13,7 +13,7 @@ export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
   const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
   return {
-    fontScale,
+    fontScale: Math.min(fontScale, MAX_FONT_SCALE),
     isLargeText,
     /** True when a row has less room for text than the design assumes. */
     isCompact: isLargeText || width < MIN_REGULAR_WIDTH,

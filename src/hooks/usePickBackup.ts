@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/context/ServicesContext";
+import { createId } from "@/lib/id";
 
 import { useAsyncAction } from "./useAsyncAction";
 
@@ -13,6 +14,7 @@ export function usePickBackup() {
 
   return useAsyncAction(async () => {
     const pickedDocument = await documentPicker.pickDocument();
-    if (pickedDocument) navigation.navigate("Restore", { source: "file", ...pickedDocument });
+    if (!pickedDocument) return;
+    navigation.navigate("Restore", { source: "file", pickId: createId(), ...pickedDocument });
   }, t("restore.pickFailed"));
 }

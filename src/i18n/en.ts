@@ -69,6 +69,7 @@ export const en = {
   fieldError: {
     required: "Fill this in to save",
     notANumber: "Use numbers only",
+    clockTime: "Use decimals: 2 h 30 min is 2{{decimalSeparator}}5",
     negative: "Can’t be negative",
     zero: "Must be more than 0",
     malformedGrouping: "Check the commas, points and spaces",
@@ -144,24 +145,6 @@ export const en = {
     confirm: "Change currency",
     refused:
       "Can’t change to {{code}}. It has a different number of decimals than {{currentCode}}, so your saved jobs would show wrong amounts.",
-    // Names for the currencies of the app's main regions. Others use their ISO 4217 name.
-    names: {
-      ARS: "Argentine Peso",
-      AUD: "Australian Dollar",
-      BRL: "Brazilian Real",
-      CAD: "Canadian Dollar",
-      CHF: "Swiss Franc",
-      CLP: "Chilean Peso",
-      COP: "Colombian Peso",
-      CRC: "Costa Rican Colón",
-      DOP: "Dominican Peso",
-      GBP: "British Pound Sterling",
-      GTQ: "Guatemalan Quetzal",
-      JPY: "Japanese Yen",
-      MXN: "Mexican Peso",
-      PEN: "Peruvian Sol",
-      USD: "US Dollar",
-    },
   },
   crew: {
     title: "Crew",
@@ -462,7 +445,7 @@ export const en = {
     lastExport: "Last file made {{date}}",
     preparing: "Preparing the file…",
     exportFailed: "Could not make the file. Free some storage and try again.",
-    reminder: "Your latest jobs are only on this phone.",
+    reminder: "Your latest jobs have no backup.",
     dismissReminder: "Dismiss backup reminder",
   },
   restore: {
@@ -478,7 +461,7 @@ export const en = {
     },
     undo: {
       title: "Undo restore",
-      caption: "Bring back what was here on {{date}}",
+      caption: "Back to your records of {{date}}",
       madeAt: "As it was on {{date}} at {{time}}",
       column: "After undo",
       lostJobs_one: "{{count}} job on this phone was not here before.",
@@ -510,7 +493,7 @@ export const en = {
         message: "Update Cleanworth, then try again.",
       },
       tooLarge: {
-        title: "This file is larger than 64 MB",
+        title: "This file is larger than 64\u00a0MB",
         message: "That is too large to be a backup.",
       },
       unreadable: {

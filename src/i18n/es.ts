@@ -72,6 +72,7 @@ export const es: typeof en = {
   fieldError: {
     required: "Llena este dato para guardar",
     notANumber: "Usa solo números",
+    clockTime: "Usa decimales: 2 h 30 min es 2{{decimalSeparator}}5",
     negative: "No puede ser negativo",
     zero: "Debe ser más de 0",
     malformedGrouping: "Revisa las comas, los puntos y los espacios",
@@ -149,23 +150,6 @@ export const es: typeof en = {
     confirm: "Cambiar moneda",
     refused:
       "No se puede cambiar a {{code}}. No tiene los mismos decimales que {{currentCode}}, y tus trabajos guardados mostrarían cantidades equivocadas.",
-    names: {
-      ARS: "Peso argentino",
-      AUD: "Dólar australiano",
-      BRL: "Real brasileño",
-      CAD: "Dólar canadiense",
-      CHF: "Franco suizo",
-      CLP: "Peso chileno",
-      COP: "Peso colombiano",
-      CRC: "Colón costarricense",
-      DOP: "Peso dominicano",
-      GBP: "Libra esterlina",
-      GTQ: "Quetzal guatemalteco",
-      JPY: "Yen japonés",
-      MXN: "Peso mexicano",
-      PEN: "Sol peruano",
-      USD: "Dólar estadounidense",
-    },
   },
   crew: {
     title: "Equipo",
@@ -469,7 +453,7 @@ export const es: typeof en = {
     lastExport: "Último archivo: {{date}}",
     preparing: "Preparando el archivo…",
     exportFailed: "No se pudo crear el archivo. Libera espacio e intenta de nuevo.",
-    reminder: "Tus últimos trabajos solo están en este teléfono.",
+    reminder: "Tus últimos trabajos no tienen respaldo.",
     dismissReminder: "Cerrar el aviso de respaldo",
   },
   restore: {
@@ -517,7 +501,7 @@ export const es: typeof en = {
         message: "Actualiza Cleanworth y vuelve a intentar.",
       },
       tooLarge: {
-        title: "Este archivo pesa más de 64 MB",
+        title: "Este archivo pesa más de 64\u00a0MB",
         message: "Es demasiado grande para ser un respaldo.",
       },
       unreadable: {

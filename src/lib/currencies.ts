@@ -1,15 +1,15 @@
 import { data as isoCurrencies } from "currency-codes";
 
-export type Currency = { code: string; name: string; digits: number };
+export type Currency = { code: string; digits: number };
 
 export const DEFAULT_CURRENCY = "USD";
 
 // ISO 4217 also lists funds, metals and test codes, in which no job is paid.
 const NON_TENDER_CODE = /^(X(?!AF|CD|CG|OF|PF)..|BOV|CHE|CHW|CLF|COU|MXV|USN|UYI|UYW)$/;
 
-export const CURRENCIES: Currency[] = isoCurrencies
-  .filter(({ code }) => !NON_TENDER_CODE.test(code))
-  .map(({ code, currency, digits }) => ({ code, name: currency, digits }));
+export const CURRENCIES: Currency[] = isoCurrencies.filter(
+  ({ code }) => !NON_TENDER_CODE.test(code),
+);
 
 const DIGITS_BY_CODE = new Map(CURRENCIES.map(({ code, digits }) => [code, digits]));
 

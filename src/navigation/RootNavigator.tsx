@@ -46,6 +46,8 @@ export function RootNavigator() {
           screenOptions={{
             headerShadowVisible: false,
             headerBackButtonDisplayMode: "minimal",
+            // The iOS back menu can close several screens at once, past a form's confirmation.
+            headerBackButtonMenuEnabled: false,
             headerBackTitle: t("common.back"),
             headerTintColor: colors.accent,
             headerTitleAlign: "center",

@@ -22,7 +22,8 @@ export type StackParamList = {
   /** keptNickname names the draft that the free limit stopped from being saved. */
   Upgrade: { keptNickname: string } | undefined;
   Legal: { document: "disclaimer" | "terms" | "privacy" };
-  Restore: { source: "file"; uri: string; byteCount: number } | { source: "undo" };
+  /** pickId makes a second pick of the same uri read the file again. */
+  Restore: { source: "file"; pickId: string; uri: string; byteCount: number } | { source: "undo" };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import { emitAppState } from "./device";
 
@@ -77,7 +78,11 @@ export async function enterQuote(textByLabel = {}) {
 /** Sends the event with which the native stack reports its back button or swipe. */
 export async function goBack() {
   const topScreen = screen.UNSAFE_root.findAll((node) => node.props.onDismissed).at(-1);
-  act(() => topScreen.props.onDismissed({ nativeEvent: { dismissCount: 1 } }));
+  const { preventNativeDismiss, onNativeDismissCancelled, onDismissed, onHeaderBackButtonClicked } =
+    topScreen.props;
+  const onIosBack = preventNativeDismiss ? onNativeDismissCancelled : onDismissed;
+  const onBack = Platform.OS === "ios" ? onIosBack : onHeaderBackButtonClicked;
+  act(() => onBack({ nativeEvent: { dismissCount: 1 } }));
   await advanceTime(FRAME_MS);
 }
 

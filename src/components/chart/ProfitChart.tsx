@@ -16,16 +16,19 @@ const MAX_VALUE_FONT_SIZE = 12;
 const BAR_WIDTH_RATIO = 0.6;
 const BAR_RADIUS = 6;
 
-/** BarChart always draws this far below the top of its container. */
-const BAR_CHART_TOP_PADDING = 10;
-
 export type ProfitBar = { id: string; label: string; profit: MinorUnits; isBelowPlan?: boolean };
 
 /** Up to six bars at a fixed height. Screen readers get title and every value as one summary. */
 export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] }) {
   const { colors } = useTheme();
   const { cardContentWidth } = useLayout();
-  const { formatMoney, formatCompactMoney } = useFormatters();
+  const { formatMoney, formatCompactMoney, currencySymbol } = useFormatters();
+  // A symbol of several characters would leave six labels too small to read.
+  const valueLabels = bars
+    .map(({ profit }) => formatCompactMoney(profit))
+    .map((text) =>
+      currencySymbol.length > 1 ? text.replace(currencySymbol, "").replace(/\s/g, "") : text,
+    );
   const { barHeights, heightAboveAxis, heightBelowAxis } = calculateChartScale(
     bars.map((bar) => bar.profit),
   );
@@ -34,9 +37,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
   const columnWidth = (cardContentWidth - 2) / bars.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, 48);
   const gap = columnWidth - barWidth;
-  const widestValueEm = Math.max(
-    ...bars.map((bar) => estimateAmountWidth(formatCompactMoney(bar.profit), 1)),
-  );
+  const widestValueEm = Math.max(...valueLabels.map((text) => estimateAmountWidth(text, 1)));
   const valueFontSize = Math.min(MAX_VALUE_FONT_SIZE, columnWidth / widestValueEm);
 
   function getBarColor({ profit, isBelowPlan }: ProfitBar): string {
@@ -51,7 +52,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
       aria-label={`${title}: ${bars.map((bar) => `${bar.label} ${formatMoney(bar.profit)}`).join(", ")}`}
     >
       <View style={styles.plot}>
-        <View style={styles.bars}>
+        <View style={{ marginLeft: gap / 2 }}>
           {/* Values are heights in points, so each step's value equals its height. */}
           <BarChart
             data={bars.map((bar, index) => ({
@@ -69,7 +70,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
             width={cardContentWidth}
             barWidth={barWidth}
             spacing={gap}
-            initialSpacing={gap / 2}
+            initialSpacing={0}
             endSpacing={0}
             barBorderTopLeftRadius={BAR_RADIUS}
             barBorderTopRightRadius={BAR_RADIUS}
@@ -99,7 +100,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
                 },
               ]}
             >
-              {formatCompactMoney(bar.profit)}
+              {valueLabels[index]}
             </AppText>
           ))}
         </View>
@@ -129,7 +130,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "none",
   },
-  bars: { marginTop: -BAR_CHART_TOP_PADDING },
   axis: { position: "absolute", left: 0, right: 0, height: 1 },
   labelRow: { flexDirection: "row", alignItems: "flex-start" },
   label: { flex: 1 },

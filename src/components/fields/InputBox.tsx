@@ -8,18 +8,11 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { fonts, radii, sizes, spacing, typography } from "@/constants/theme";
+import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, typography } from "@/constants/theme";
 import type { InputBinding } from "@/hooks/useFormController";
 import { useTheme } from "@/hooks/useTheme";
 
 import { AppText } from "../AppText";
-
-/** returnKeyType adds a Done bar to the iOS decimal pad, which has no return key. */
-export const NUMBER_INPUT_PROPS = {
-  keyboardType: "decimal-pad",
-  returnKeyType: "done",
-  autoCorrect: false,
-} as const;
 
 export type InputBoxProps = TextInputProps &
   Pick<InputBinding, "ref"> & {
@@ -70,7 +63,7 @@ export function InputBox({
         {...inputProps}
         ref={input}
         accessibilityLabel={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         onFocus={(event) => {
           setIsFocused(true);

@@ -10,7 +10,12 @@ export function MoneyField(props: TextFieldProps) {
   return (
     <NumberField
       leading={
-        <AppText aria-hidden weight="medium" color="textSecondary">
+        <AppText
+          aria-hidden
+          variant={currencySymbol.length > 1 ? "caption" : "body"}
+          weight="medium"
+          color="textSecondary"
+        >
           {currencySymbol}
         </AppText>
       }

@@ -11,11 +11,9 @@ import { useLayout } from "@/hooks/useLayout";
 
 import { AppText } from "../AppText";
 import type { FieldCaption } from "../fields/FieldFrame";
-import { InputBox, NUMBER_INPUT_PROPS } from "../fields/InputBox";
+import { NumberInputBox } from "../fields/NumberInputBox";
 import { IconButton } from "../IconButton";
-import { WrapRow } from "../WrapRow";
 
-const MIN_TEXT_WIDTH = 110;
 const INPUT_WIDTH = 76;
 
 type HoursRowProps = FieldBinding & {
@@ -37,7 +35,7 @@ export function HoursRow({
 }: HoursRowProps) {
   const { t } = useTranslation();
   const { fieldFormat } = useFormatters();
-  const { fontScale } = useLayout();
+  const { isCompact } = useLayout();
   const errorText = useFieldErrorText(inputLabel, error);
   const { value, onChangeText } = inputProps;
 
@@ -48,8 +46,8 @@ export function HoursRow({
 
   return (
     <View style={styles.row}>
-      <WrapRow style={styles.controls}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View style={isCompact ? styles.stackedControls : styles.inlineControls}>
+        <View style={!isCompact && styles.inlineText}>
           <AppText weight="semibold">{title}</AppText>
           <AppText variant="caption" color={caption.color ?? "textSecondary"}>
             {caption.text}
@@ -73,15 +71,17 @@ export function HoursRow({
               onPress={() => stepHours(-1)}
             />
           )}
-          <InputBox
-            {...NUMBER_INPUT_PROPS}
+          <NumberInputBox
             {...inputProps}
             label={inputLabel}
             placeholder="0"
             unit="h"
             isInvalid={errorText !== null}
             style={styles.input}
-            boxStyle={[styles.inputBox, { width: INPUT_WIDTH * Math.min(fontScale, 2) }]}
+            boxStyle={[
+              styles.inputBox,
+              isCompact ? styles.stretchedInputBox : { width: INPUT_WIDTH },
+            ]}
           />
           <IconButton
             label={t("labor.increase", { field: inputLabel })}
@@ -90,7 +90,7 @@ export function HoursRow({
             onPress={() => stepHours(1)}
           />
         </View>
-      </WrapRow>
+      </View>
       {errorText !== null && (
         <AppText variant="caption" color="danger" align="right">
           {errorText}
@@ -102,8 +102,10 @@ export function HoursRow({
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
-  controls: { rowGap: spacing.sm, columnGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1 },
+  stackedControls: { gap: spacing.sm },
+  inlineControls: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  inlineText: { flex: 1 },
+  stretchedInputBox: { flex: 1 },
   stepper: { flexDirection: "row", alignItems: "center", gap: 6 },
   inputBox: { minHeight: sizes.touchTarget, gap: 2, paddingHorizontal: 9 },
   input: { fontFamily: fonts.semibold },

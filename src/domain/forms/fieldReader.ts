@@ -56,6 +56,7 @@ export function parseQuantityField(
   kind: QuantityKind,
   format: FieldFormat,
 ): FieldResult<DecimalString> {
+  if (kind === "hours" && text.includes(":")) return { ok: false, error: { code: "clockTime" } };
   return parseNumberField(text, format, QUANTITY_FRACTION_DIGITS, MAX_QUANTITY[kind]);
 }
 

@@ -8,19 +8,19 @@ import { changeCurrency } from "@/domain/forms/businessFormChanges";
 import { useHasJobs } from "@/hooks/queries";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useSheetState } from "@/hooks/useSheetState";
+import { CURRENCY_NAMES } from "@/i18n/currencyNames";
 import { CURRENCIES, type Currency } from "@/lib/currencies";
 
 import type { BusinessFormController } from "./useBusinessForm";
 
 export function CurrencyField({ form }: { form: BusinessFormController }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { fieldFormat } = useFormatters();
   const { showToast } = useToastActions();
   const confirmAction = useConfirm();
   const hasJobs = useHasJobs();
   const sheet = useSheetState();
   const currentCode = form.values.currency;
-  const translatedNames: Record<string, string> = t("currency.names", { returnObjects: true });
 
   /** Stored amounts are minor units, so other digits would change the value of every saved job. */
   async function canRelabelJobs({ code, digits }: Currency): Promise<boolean> {
@@ -44,7 +44,7 @@ export function CurrencyField({ form }: { form: BusinessFormController }) {
   const choices = CURRENCIES.map((currency) => ({
     id: currency.code,
     label: currency.code,
-    detail: translatedNames[currency.code] ?? currency.name,
+    detail: CURRENCY_NAMES[currency.code]?.[i18n.language],
     isSelected: currency.code === currentCode,
     onSelect: () => selectCurrency(currency),
   })).sort((left, right) => Number(right.isSelected) - Number(left.isSelected));

@@ -44,7 +44,7 @@ export function FirstRunScreen() {
         <LinkButton label={t("restore.file.title")} onPress={pickBackup.runAction} />
       </WrapRow>
       <View style={styles.introduction}>
-        <AppText accessibilityRole="header" variant="title">
+        <AppText accessibilityRole="header" variant="title" style={canPinContent && styles.title}>
           {t("firstRun.title")}
         </AppText>
         <AppText color="textSecondary">{t("firstRun.subtitle")}</AppText>
@@ -57,5 +57,6 @@ export function FirstRunScreen() {
 
 const styles = StyleSheet.create({
   topRow: { marginTop: spacing.sm },
+  title: { maxWidth: 290 },
   introduction: { gap: 6 },
 });

@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import { ChoiceSheet } from "@/components/sheet/ChoiceSheet";
+import { MonthSheet } from "@/components/sheet/MonthSheet";
 import { Touchable } from "@/components/Touchable";
 import { radii, sizes } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
-import { useMonthChoices } from "@/hooks/useMonthChoices";
 import { useSheetState } from "@/hooks/useSheetState";
 import { useTheme } from "@/hooks/useTheme";
 import { shiftMonth, type CalendarMonth } from "@/lib/calendar";
@@ -19,7 +18,6 @@ export function MonthPicker({ month, onChange }: MonthPickerProps) {
   const { colors } = useTheme();
   const { formatMonth } = useFormatters();
   const sheet = useSheetState();
-  const choices = useMonthChoices(sheet, month, onChange);
 
   return (
     <View
@@ -46,7 +44,7 @@ export function MonthPicker({ month, onChange }: MonthPickerProps) {
         iconSize={18}
         onPress={() => onChange(shiftMonth(month, 1))}
       />
-      <ChoiceSheet title={t("jobs.month")} choices={choices} state={sheet} />
+      {sheet.wasOpened && <MonthSheet state={sheet} selectedMonth={month} onSelect={onChange} />}
     </View>
   );
 }

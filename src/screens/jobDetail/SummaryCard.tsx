@@ -33,7 +33,7 @@ export function SummaryCard({ job, headline, verdict, details, children }: Summa
         <AppText variant="small" weight="semibold" color={verdict.color}>
           {verdict.text}
         </AppText>
-        {details.map((detail) => ` · ${detail}`).join("")}
+        {details.map((detail) => `\u00a0· ${detail}`).join("")}
       </AppText>
       {children}
     </Card>

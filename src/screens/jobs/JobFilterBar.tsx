@@ -6,24 +6,29 @@ import { PillButton } from "@/components/PillButton";
 import { SegmentedPicker } from "@/components/SegmentedPicker";
 import { WrapRow } from "@/components/WrapRow";
 import { spacing } from "@/constants/theme";
-import { JOB_STATUSES } from "@/domain/job";
-import { changeFilters } from "@/store/jobFiltersSlice";
-import { useAppDispatch, useAppSelector } from "@/store/store";
+import { useFormatters } from "@/context/FormatContext";
+import { JOB_STATUSES, type JobFilters } from "@/domain/job";
+import { useClient } from "@/hooks/queries";
 
-import { ClientFilter } from "./ClientFilter";
-import { MonthFilter } from "./MonthFilter";
+type JobFilterBarProps = {
+  filters: JobFilters;
+  onChange: (changes: Partial<JobFilters>) => void;
+  onPickClient: () => void;
+  onPickMonth: () => void;
+};
 
-export function JobFilterBar() {
+export function JobFilterBar({ filters, onChange, onPickClient, onPickMonth }: JobFilterBarProps) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const filters = useAppSelector((state) => state.jobFilters);
+  const { formatMonth } = useFormatters();
+  const client = useClient(filters.clientId);
+  const { month, isBelowPlanOnly } = filters;
 
   return (
     <>
       <SearchField
         label={t("jobs.search")}
         value={filters.searchText}
-        onChangeText={(searchText) => dispatch(changeFilters({ searchText }))}
+        onChangeText={(searchText) => onChange({ searchText })}
       />
       <SegmentedPicker
         label={t("jobs.statusFilter")}
@@ -32,23 +37,27 @@ export function JobFilterBar() {
           ...JOB_STATUSES.map((status) => ({ value: status, label: t(`status.${status}`) })),
         ]}
         value={filters.status}
-        onChange={(status) => dispatch(changeFilters({ status }))}
+        onChange={(status) => onChange({ status })}
       />
       <WrapRow layout="start" style={styles.pills}>
-        <ClientFilter
-          clientId={filters.clientId}
-          onChange={(clientId) => dispatch(changeFilters({ clientId }))}
+        <PillButton
+          label={client?.nickname ?? t("jobs.client")}
+          trailingIcon="chevron-down"
+          isActive={client !== null}
+          onPress={onPickClient}
         />
-        <MonthFilter
-          month={filters.month}
-          onChange={(month) => dispatch(changeFilters({ month }))}
+        <PillButton
+          label={month ? formatMonth(month, "shortMonthWithYear") : t("jobs.month")}
+          trailingIcon="chevron-down"
+          isActive={month !== null}
+          onPress={onPickMonth}
         />
         <PillButton
           label={t("jobs.belowPlan")}
           leadingIcon="trending-down"
           isToggle
-          isActive={filters.isBelowPlanOnly}
-          onPress={() => dispatch(changeFilters({ isBelowPlanOnly: !filters.isBelowPlanOnly }))}
+          isActive={isBelowPlanOnly}
+          onPress={() => onChange({ isBelowPlanOnly: !isBelowPlanOnly })}
         />
         {filters.maxDate !== null && (
           <PillButton
@@ -56,7 +65,7 @@ export function JobFilterBar() {
             trailingIcon="x"
             isToggle
             isActive
-            onPress={() => dispatch(changeFilters({ maxDate: null }))}
+            onPress={() => onChange({ maxDate: null })}
           />
         )}
       </WrapRow>

@@ -4,26 +4,19 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { JobList } from "@/components/jobs/JobList";
 import { MessageView } from "@/components/MessageView";
 import { Screen } from "@/components/Screen";
 import { TabTitle } from "@/components/TabTitle";
 import { shadows } from "@/constants/theme";
 import { useHasJobs } from "@/hooks/queries";
 import { useFreeUsage } from "@/hooks/useFreeUsage";
-import { clearFilters } from "@/store/jobFiltersSlice";
-import { useAppDispatch, useAppSelector } from "@/store/store";
 
-import { BackupReminder } from "./BackupReminder";
 import { DraftNotice } from "./DraftNotice";
-import { FreeUsageMeter } from "./FreeUsageMeter";
-import { JobFilterBar } from "./JobFilterBar";
+import { FilteredJobList } from "./FilteredJobList";
 
 export function JobsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const filters = useAppSelector((state) => state.jobFilters);
   const hasJobs = useHasJobs();
   const freeUsage = useFreeUsage();
 
@@ -70,32 +63,7 @@ export function JobsScreen() {
       floatingAction={newQuoteButton}
       isScrollable={false}
     >
-      <JobList
-        filters={filters}
-        titleKind="nickname"
-        header={
-          <>
-            <JobFilterBar />
-            <FreeUsageMeter />
-            <DraftNotice />
-            <BackupReminder />
-          </>
-        }
-        emptyView={
-          <MessageView
-            subject="search"
-            title={t("jobs.noMatchesTitle")}
-            message={t("jobs.noMatchesMessage")}
-          >
-            <Button
-              label={t("jobs.clearFilters")}
-              variant="tinted"
-              size="small"
-              onPress={() => dispatch(clearFilters())}
-            />
-          </MessageView>
-        }
-      />
+      <FilteredJobList />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { InputBox, NUMBER_INPUT_PROPS } from "@/components/fields/InputBox";
+import { NumberInputBox } from "@/components/fields/NumberInputBox";
 import { LinkButton } from "@/components/LinkButton";
 import { StatusLine } from "@/components/StatusLine";
 import { WrapRow } from "@/components/WrapRow";
@@ -33,11 +33,11 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
   const { error, ...priceBinding } = form.bindField("price");
   const isBelowBreakEven =
     !evaluation.errors.price && evaluation.assessment?.level === "belowBreakEven";
-  const priceStyle = [
-    styles.price,
-    isCompact && styles.compactPrice,
-    { color: isBelowBreakEven ? colors.danger : colors.text },
-  ];
+  const priceStyle = {
+    fontFamily: fonts.bold,
+    fontSize: isCompact ? 17 : 20,
+    color: isBelowBreakEven ? colors.danger : colors.text,
+  };
   const showsLabel =
     !isCompact && (currencySymbol + priceBinding.value).length <= MAX_LABELED_PRICE_LENGTH;
 
@@ -54,8 +54,7 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
         )}
       </WrapRow>
       <View style={styles.row}>
-        <InputBox
-          {...NUMBER_INPUT_PROPS}
+        <NumberInputBox
           {...priceBinding}
           label={t("field.price")}
           placeholder={showsLabel ? undefined : t("field.price")}
@@ -68,13 +67,14 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
                   {t("field.price")}
                 </AppText>
               )}
-              <AppText variant="heading" style={priceStyle}>
+              <AppText variant="heading" maxFontSizeMultiplier={1.3} style={priceStyle}>
                 {currencySymbol}
               </AppText>
             </View>
           }
+          fontSize={priceStyle.fontSize}
           style={priceStyle}
-          boxStyle={styles.priceBox}
+          boxStyle={[styles.priceBox, showsLabel && styles.labeledPriceBox]}
         />
         <Button
           label={t("common.save")}
@@ -89,9 +89,8 @@ export function PriceFooter({ form, evaluation, onSelectPrice, onSave }: PriceFo
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 10 },
-  priceBox: { flex: 1, minHeight: sizes.button, gap: 0 },
-  price: { fontFamily: fonts.bold, fontSize: 20 },
-  compactPrice: { fontSize: 17 },
+  priceBox: { flex: 1, minHeight: sizes.button, gap: spacing.xs },
+  labeledPriceBox: { gap: 1 },
   saveButton: { minWidth: 108 },
   compactSaveButton: { paddingHorizontal: spacing.lg },
 });

@@ -15,6 +15,7 @@ import type { RestoreRequest } from "@/domain/backup";
 import { countActiveCrew } from "@/domain/business";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useDatabaseWrite } from "@/hooks/useDatabaseWrite";
+import { useLayout } from "@/hooks/useLayout";
 import { useSuccessFeedback } from "@/hooks/useSuccessFeedback";
 import { getCalendarDate } from "@/lib/calendar";
 import { clearFilters } from "@/store/jobFiltersSlice";
@@ -27,6 +28,7 @@ export function RestoreConfirmation({ backup, source }: RestoreRequest) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const database = useDatabase();
+  const { canPinContent } = useLayout();
   const dispatch = useAppDispatch();
   const runWrite = useDatabaseWrite();
   const reportSuccess = useSuccessFeedback();
@@ -67,12 +69,15 @@ export function RestoreConfirmation({ backup, source }: RestoreRequest) {
             isBusy={restore.isBusy}
             onPress={restore.runAction}
           />
-          <Button
-            label={t("common.cancel")}
-            variant="tinted"
-            isDisabled={restore.isBusy}
-            onPress={() => navigation.goBack()}
-          />
+          {/* On a short screen the warning needs the room, and the header's Back cancels. */}
+          {canPinContent && (
+            <Button
+              label={t("common.cancel")}
+              variant="tinted"
+              isDisabled={restore.isBusy}
+              onPress={() => navigation.goBack()}
+            />
+          )}
         </>
       }
     >

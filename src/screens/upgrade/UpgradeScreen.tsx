@@ -92,7 +92,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<"Upgrade">) {
           />
         ))}
       </RowCard>
-      <AppText variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.freePlanNote}>
         {t("upgrade.staysFree", { limit })}
       </AppText>
       {isLargeText && <UpgradeLinks />}
@@ -102,5 +102,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<"Upgrade">) {
 
 const styles = StyleSheet.create({
   closeButton: { marginLeft: -10, marginTop: spacing.xs, marginBottom: -spacing.sm },
-  heading: { alignItems: "center", gap: spacing.sm },
+  // The two automatic margins center the offer in the free height.
+  heading: { alignItems: "center", gap: spacing.sm, marginTop: "auto", marginBottom: spacing.sm },
+  freePlanNote: { marginBottom: "auto" },
 });
