@@ -63,7 +63,7 @@ function logVisit(
   job: Job,
   { ownerHours, ...changes }: DemoClient["deviations"][number],
 ): void {
-  const form = { ...createActualsForm(job, FIELD_FORMAT), ...changes };
+  const form = { ...createActualsForm(job, business.settings, FIELD_FORMAT), ...changes };
   const laborLines = form.laborLines.map((line, index) =>
     index === 0 && ownerHours ? { ...line, hours: ownerHours } : line,
   );

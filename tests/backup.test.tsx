@@ -135,6 +135,19 @@ describe("Undo restore", () => {
     expect(listAllJobs(app.database)).toEqual(jobsBefore);
   });
 
+  it("still offers the original jobs after a second restore", async () => {
+    const app = await renderApp({ jobs: STORED_JOBS });
+    const jobsBefore = listAllJobs(app.database);
+    await restoreFile(app);
+    await restoreFile(app);
+
+    await openTab("Settings");
+    await pressButton(/^Undo restore, .* 1 job$/);
+    await pressButton("Bring back earlier records");
+
+    expect(listAllJobs(app.database)).toEqual(jobsBefore);
+  });
+
   it("can itself be undone", async () => {
     const app = await renderApp({ jobs: STORED_JOBS });
     await restoreFile(app);
@@ -156,7 +169,7 @@ describe("Undo restore", () => {
     await sendToBackground();
 
     expect(screen.queryByText("Undo restore")).toBeNull();
-    expect(dumpTables(app.database).undoSnapshot).toEqual([]);
+    expect(dumpTables(app.database).undoSnapshots).toEqual([]);
   });
 });
 

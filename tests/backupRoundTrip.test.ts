@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createBackup } from "@/db/backupRepository";
 import { getBusiness, saveBusiness } from "@/db/businessRepository";
@@ -71,7 +71,7 @@ const WRITES = {
   },
   logActuals({ database, business, job, fields, now }) {
     const form = {
-      ...createActualsForm(job, US_FORMAT),
+      ...createActualsForm(job, business.settings, US_FORMAT),
       ...fields,
       ...buildLines([OWNER, CREW_MEMBER], fields.hours),
     };

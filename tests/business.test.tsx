@@ -52,12 +52,21 @@ describe("first run", () => {
     expect(getButton("Save and start")).toBeDisabled();
   });
 
+  it("leaves out a crew row that was never filled in", async () => {
+    const { database } = await renderApp({ business: null });
+    await fillFields({ "Your hourly pay": "30" });
+
+    await pressButton("Add crew member");
+    await pressButton("Save and start");
+
+    expect(findBusiness(database).workers).toHaveLength(1);
+  });
+
   it("fills the overhead from the worksheet, rounded up", async () => {
     await renderApp({ business: null });
 
     await pressButton("Work it out");
     await fillFields({ "Monthly bills": "310", "Jobs a month": "42" });
-    await pressButton("Use $7.39 per job");
 
     expect(getField("Overhead")).toHaveDisplayValue("7.39");
   });
@@ -70,6 +79,16 @@ it("converts the mileage rate in view when the unit changes", async () => {
   await selectOption("Kilometers");
 
   expect(getField("Mileage rate")).toHaveDisplayValue("0.3107");
+});
+
+it("restores the typed mileage rate when the unit is switched back", async () => {
+  await renderApp({ business: buildBusiness({ mileageRate: "70" }) });
+  await openSettingsRow("Business defaults");
+
+  await selectOption("Kilometers");
+  await selectOption("Miles");
+
+  expect(getField("Mileage rate")).toHaveDisplayValue("0.70");
 });
 
 it("shows the disclaimer from Settings", async () => {

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { listClients } from "@/db/clientRepository";
 import { listAllJobs } from "@/db/jobRepository";
 
 import { chooseMenuItem, fillFields, getButton, openRow, pressButton } from "./support/actions";
@@ -134,6 +135,17 @@ describe("Repeat job", () => {
     });
   });
 
+  it("leaves out a worker who was not planned", async () => {
+    const { database } = await openJob({
+      laborLines: [buildLaborLine(OWNER, "3"), buildLaborLine(CREW_MEMBER, "0")],
+      actuals: { hours: ["2", "2"] },
+    });
+
+    await pressButton("Repeat job");
+
+    expect(listAllJobs(database)[0].laborLines).toMatchObject([{ workerId: OWNER.id }]);
+  });
+
   it("points out a newer job's price", async () => {
     await renderApp({ jobs: [{ date: "2027-01-06" }, { quotedPrice: 18000 }] });
     await pressButton(/January 6/);
@@ -164,9 +176,19 @@ describe("Edit", () => {
     });
     await pressButton("Edit");
 
-    await fillFields({ "Your hours": "", "Hours for Weekday crew": "" });
+    await pressButton("Remove");
 
-    expect(getButton(/^Take off this job/)).toHaveAccessibleName("Take off this job: You");
+    expect(getButton(/^(You|Weekday crew)$/)).toHaveAccessibleName("You");
+  });
+
+  it("leaves no misspelled client behind after a nickname is corrected", async () => {
+    const { database } = await openJob();
+    await pressButton("Edit");
+
+    await fillFields({ "Client nickname, on the quote": "Maple Ave" });
+    await pressButton("Save");
+
+    expect(listClients(database)).toMatchObject([{ nickname: "Maple Ave" }]);
   });
 });
 

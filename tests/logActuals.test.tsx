@@ -96,6 +96,16 @@ it("drops an unplanned worker when the actuals are cleared", async () => {
   expect(listAllJobs(database)[0].laborLines).toMatchObject([{ workerId: OWNER.id }]);
 });
 
+it("does not read a blank amount received as nothing received", async () => {
+  const { database } = await openLogActuals();
+  await fillFields({ "Amount received": "" });
+
+  await pressButton("Save");
+
+  expect(screen.getByText("Fill this in to save")).toBeOnTheScreen();
+  expect(listAllJobs(database)[0].status).toBe("planned");
+});
+
 it("changes the job's date", async () => {
   const { database, pickDate } = await openLogActuals();
   pickDate.mockReturnValue("2027-01-21");

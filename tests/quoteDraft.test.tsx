@@ -48,6 +48,24 @@ it("survives the system closing the app in the background", async () => {
   expect(getField("Your price")).toHaveDisplayValue("175");
 });
 
+it("is named in Calculator, which hides its nickname", async () => {
+  await startDraft();
+  await goBack();
+
+  await pressButton("Calculator");
+
+  expect(screen.getByText("These numbers are your draft for Oak Ave.")).toBeOnTheScreen();
+});
+
+it("reveals an invalid field that Calculator would hide", async () => {
+  await startDraft({ "Private note": "x".repeat(501) });
+  await goBack();
+
+  await pressButton("Calculator");
+
+  expect(screen.getByText("Use at most 500 characters")).toBeOnTheScreen();
+});
+
 it("is cleared by a confirmed Discard", async () => {
   await startDraft();
 

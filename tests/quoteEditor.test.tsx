@@ -148,8 +148,8 @@ describe("workers", () => {
 
     await pressButton("Add crew member");
     await pressButton("Weekday crew, $19.80 an hour");
-    await fillFields({ "Your hours": "" });
-    await pressButton("Take off this job: You");
+    await pressButton("Remove");
+    await pressButton("You");
     await pressButton("Save");
 
     expect(listAllJobs(database)[0].laborLines).toMatchObject([

@@ -11,6 +11,7 @@ import {
   fillFields,
   getButton,
   getField,
+  goBack,
   openRow,
   openSettingsRow,
   openTab,
@@ -144,6 +145,17 @@ describe("Upgrade", () => {
     await advanceTime(10_000);
 
     expect(screen.getByText(STORE_UNAVAILABLE)).toBeOnTheScreen();
+  });
+
+  it("closes on return from Terms when a late purchase succeeded meanwhile", async () => {
+    await openUpgrade("slow");
+    await pressButton("Subscribe");
+    await pressButton("Terms");
+
+    await advanceTime(15_000);
+    await goBack();
+
+    expect(screen.getByText("Unlimited jobs, insights and quote PDFs")).toBeOnTheScreen();
   });
 
   it("applies a purchase that succeeds after the timeout", async () => {

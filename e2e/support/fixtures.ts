@@ -29,6 +29,16 @@ function listSmallTouchTargets(page) {
     );
 }
 
+function listClippedNumberInputs(page) {
+  return page
+    .locator("input[inputmode=decimal]")
+    .evaluateAll((inputs) =>
+      inputs
+        .filter((input) => input.scrollWidth > input.clientWidth)
+        .map((input) => input.ariaLabel),
+    );
+}
+
 export const test = base.extend({
   usesLongestValues: [false, { option: true }],
   screenshotDirectory: [null, { option: true }],
@@ -58,6 +68,7 @@ export const test = base.extend({
       } else {
         expect.soft(await listSeriousViolations(page), stateName).toEqual([]);
         expect.soft(await listSmallTouchTargets(page), stateName).toEqual([]);
+        expect.soft(await listClippedNumberInputs(page), stateName).toEqual([]);
       }
     });
   },

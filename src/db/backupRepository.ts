@@ -8,7 +8,7 @@ import { listClients, writeClients } from "./clientRepository";
 import { countRows, runTransaction, type Database } from "./database";
 import { saveQuoteDraft } from "./draftRepository";
 import { selectJobRecords, writeJobs } from "./jobRows";
-import { writeUndoSnapshot } from "./undoSnapshotRepository";
+import { deleteUndoSnapshot, writeUndoSnapshot } from "./undoSnapshotRepository";
 
 export type RecordCounts = { jobs: number; clients: number; crew: number };
 
@@ -48,11 +48,12 @@ export function findRestoreImpact(database: Database, backup: BackupFile): Resto
 /** Replaces all records and keeps the replaced ones for undo. The entitlement is not touched. */
 export function restoreBackup(
   database: Database,
-  { backup, source }: RestoreRequest,
+  { backup, undoSnapshotId }: RestoreRequest,
   now: Date,
 ): void {
   runTransaction(database, () => {
     if (findBusiness(database)) writeUndoSnapshot(database, createBackup(database, now));
+    if (undoSnapshotId) deleteUndoSnapshot(database, undoSnapshotId);
 
     for (const table of ["jobLabor", "jobs", "clients", "workers"]) {
       database.runSync(`DELETE FROM ${table}`, []);
@@ -61,6 +62,6 @@ export function restoreBackup(
     writeClients(database, backup.clients);
     writeJobs(database, joinJobRecords(backup.jobs, backup.jobLabor));
     saveQuoteDraft(database, {});
-    recordLastExport(database, source === "file" ? backup.exportedAt : null, now);
+    recordLastExport(database, undoSnapshotId ? null : backup.exportedAt, now);
   });
 }

@@ -1,7 +1,7 @@
 import { createTestDatabase } from "@tests/support/testDatabase";
 
-import { observeStatements } from "../../dev/observeStatements";
 import { listClientSummaries } from "./clientQueries";
+import { observeStatements } from "../../dev/observeStatements";
 
 // The cost is 115.00 + actualOther, so 55.00 leaves a margin of exactly 15% on 200.00.
 const FIVE_POINTS_SHORT = { amountReceived: 20000, actualFee: 0, actualOther: 5500 };

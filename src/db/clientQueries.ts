@@ -19,7 +19,7 @@ type UpcomingJob = Pick<Job, "id" | "date" | "quotedPrice">;
 export type ClientDetail = {
   summary: ClientSummary;
   history: VisitHistory;
-  /** The client's newest job of any status. */
+  /** The newest logged or planned job or, when the client has only quotes, the newest quote. */
   latestJob: Job | null;
   /** The highest-priced quote or planned job that is newer than the latest logged job. */
   upcomingJob: UpcomingJob | null;
@@ -86,9 +86,11 @@ export function findClientDetail(database: Database, clientId: string): ClientDe
 
   const history = getVisitHistory(database, clientId);
   const [latestLoggedJob] = history.jobs;
-  const [latestJob = null] = selectJobs(database, `WHERE clientId = ? ${NEWEST_FIRST} LIMIT 1`, [
-    clientId,
-  ]);
+  const findLatestJob = (condition: string) =>
+    selectJobs(database, `WHERE clientId = ? AND ${condition} ${NEWEST_FIRST} LIMIT 1`, [
+      clientId,
+    ])[0];
+  const latestJob = findLatestJob("status <> 'quote'") ?? findLatestJob("status = 'quote'") ?? null;
   const upcomingJob = latestLoggedJob ? findUpcomingJob(database, latestLoggedJob) : null;
   return { summary, history, latestJob, upcomingJob };
 }

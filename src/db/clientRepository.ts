@@ -75,6 +75,14 @@ export function renameClient(
   });
 }
 
+export function deleteClientIfUnused(database: Database, clientId: string): void {
+  database.runSync(
+    `DELETE FROM clients
+     WHERE id = ? AND NOT EXISTS (SELECT 1 FROM jobs WHERE clientId = clients.id)`,
+    [clientId],
+  );
+}
+
 export function deleteClientWithJobs(database: Database, clientId: string): void {
   runTransaction(database, () => {
     database.runSync("DELETE FROM jobs WHERE clientId = ?", [clientId]);

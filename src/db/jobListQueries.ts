@@ -49,8 +49,8 @@ export function getJobPage(
 ): JobPage {
   const { whereClause, params } = buildWhereClause(filters, cursor);
   const rows = database.getAllSync<StoredRow<JobSummary>>(
-    `SELECT id, date, createdAt, status, quotedPrice, paidHours, actualProfit, isBelowPlan,
-       (SELECT nickname FROM clients WHERE clients.id = clientId) AS nickname
+    `SELECT id, date, createdAt, status, quotedPrice, paidHours, workerCount, actualProfit,
+       isBelowPlan, (SELECT nickname FROM clients WHERE clients.id = clientId) AS nickname
      FROM jobs ${whereClause} ${NEWEST_FIRST} LIMIT ${JOB_PAGE_SIZE}`,
     params,
   );

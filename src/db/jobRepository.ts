@@ -6,7 +6,7 @@ import type { MinorUnits } from "@/domain/money";
 import { getMonthTimestampRange } from "@/lib/calendar";
 import type { Result } from "@/lib/result";
 
-import { findOrCreateClient, getClient } from "./clientRepository";
+import { deleteClientIfUnused, findOrCreateClient, getClient } from "./clientRepository";
 import { countRows, runTransaction, type Database } from "./database";
 import { NEWEST_FIRST, selectJobs, writeJobs } from "./jobRows";
 
@@ -83,7 +83,10 @@ function updateJob(
   runTransaction(database, () => {
     const job = findJob(database, jobId);
     if (!job) throw new RangeError(`No job has jobId ${jobId}`);
-    writeJobs(database, [{ ...applyChange(job), updatedAt: now.toISOString() }]);
+    const changedJob = { ...applyChange(job), updatedAt: now.toISOString() };
+    writeJobs(database, [changedJob]);
+    // Correcting a misspelled nickname must not leave the misspelled client behind.
+    if (changedJob.clientId !== job.clientId) deleteClientIfUnused(database, job.clientId);
   });
 }
 

@@ -1,7 +1,6 @@
 import type { Job } from "@/domain/job";
-import { getActualInputs, getPlanInputs } from "@/domain/jobFigures";
+import { getActualInputs, getPlanInputs, summarizeLabor } from "@/domain/jobFigures";
 import { joinJobRecords, type JobLaborRecord, type JobRecord } from "@/domain/jobRecords";
-import { calculatePaidHours } from "@/domain/pricing";
 import { compareWithPlan, isBelowPlan } from "@/domain/variance";
 import { createSearchKey } from "@/lib/textKeys";
 
@@ -38,7 +37,13 @@ const JOB_COLUMNS = [
   "loggedAt",
 ] as const;
 
-const DERIVED_COLUMNS = ["searchNotes", "paidHours", "actualProfit", "isBelowPlan"] as const;
+const DERIVED_COLUMNS = [
+  "searchNotes",
+  "paidHours",
+  "workerCount",
+  "actualProfit",
+  "isBelowPlan",
+] as const;
 
 const LABOR_COLUMNS = [
   "id",
@@ -58,7 +63,7 @@ function deriveColumns(job: Job) {
   return {
     // A search key holds no line break, so no match spans both notes.
     searchNotes: `${createSearchKey(job.notes)}\n${createSearchKey(job.privateNotes)}`,
-    paidHours: calculatePaidHours(isLogged ? getActualInputs(job) : getPlanInputs(job)),
+    ...summarizeLabor(isLogged ? getActualInputs(job) : getPlanInputs(job)),
     actualProfit: comparison && comparison.actual.profit,
     isBelowPlan: comparison !== null && isBelowPlan(comparison),
   };

@@ -71,6 +71,7 @@ const INITIAL_SCHEMA = `
     -- Derived by writeJobs.
     searchNotes TEXT NOT NULL,
     paidHours TEXT NOT NULL,
+    workerCount INTEGER NOT NULL,
     actualProfit INTEGER,
     isBelowPlan INTEGER NOT NULL,
     CHECK ((status = 'logged') = (actualProfit IS NOT NULL))
@@ -116,9 +117,10 @@ const INITIAL_SCHEMA = `
     lastExportAt TEXT
   ) STRICT;
 
-  CREATE TABLE undoSnapshot (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
+  CREATE TABLE undoSnapshots (
+    id TEXT PRIMARY KEY,
     replacedAt TEXT NOT NULL,
+    jobCount INTEGER NOT NULL,
     backupJson TEXT NOT NULL
   ) STRICT;
 `;

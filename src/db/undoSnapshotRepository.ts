@@ -1,37 +1,43 @@
-import { canUndoRestore, type BackupFile } from "@/domain/backup";
+import { getUndoCutoff, type BackupFile } from "@/domain/backup";
 import type { Timestamp } from "@/lib/calendar";
+import { createId } from "@/lib/id";
 
 import { upsertRows, type Database } from "./database";
 
-/** Keeps backup, the data that a restore is about to replace, in place of any earlier snapshot. */
+type UndoSnapshotSummary = { id: string; replacedAt: Timestamp; jobCount: number };
+
+/** Keeps backup, the data that a restore is about to replace. Earlier snapshots stay. */
 export function writeUndoSnapshot(database: Database, backup: BackupFile): void {
-  upsertRows(
-    database,
-    "undoSnapshot",
-    ["id", "replacedAt", "backupJson"],
-    [{ id: 1, replacedAt: backup.exportedAt, backupJson: JSON.stringify(backup) }],
+  const row = {
+    id: createId(),
+    replacedAt: backup.exportedAt,
+    jobCount: backup.jobs.length,
+    backupJson: JSON.stringify(backup),
+  };
+  upsertRows(database, "undoSnapshots", ["id", "replacedAt", "jobCount", "backupJson"], [row]);
+}
+
+/** Returns the snapshots that have not expired, newest first. */
+export function listUndoSnapshots(database: Database, now: Date): UndoSnapshotSummary[] {
+  return database.getAllSync<UndoSnapshotSummary>(
+    "SELECT id, replacedAt, jobCount FROM undoSnapshots WHERE replacedAt >= ? ORDER BY rowid DESC",
+    [getUndoCutoff(now)],
   );
 }
 
-/** Returns the time of the last restore, or null when there is none that can still be undone. */
-export function findUndoableRestoreTime(database: Database, now: Date): Timestamp | null {
-  const row = database.getFirstSync<{ replacedAt: Timestamp }>(
-    "SELECT replacedAt FROM undoSnapshot",
-    [],
-  );
-  return row && canUndoRestore(row.replacedAt, now) ? row.replacedAt : null;
-}
-
-/** Returns the data that the last restore replaced. */
-export function getUndoSnapshot(database: Database): BackupFile {
+export function getUndoSnapshot(database: Database, snapshotId: string): BackupFile {
   const row = database.getFirstSync<{ backupJson: string }>(
-    "SELECT backupJson FROM undoSnapshot",
-    [],
+    "SELECT backupJson FROM undoSnapshots WHERE id = ?",
+    [snapshotId],
   );
-  if (!row) throw new Error("The undoSnapshot table is empty");
+  if (!row) throw new RangeError(`No undo snapshot has snapshotId ${snapshotId}`);
   return JSON.parse(row.backupJson) as BackupFile;
 }
 
-export function deleteExpiredUndoSnapshot(database: Database, now: Date): void {
-  if (!findUndoableRestoreTime(database, now)) database.runSync("DELETE FROM undoSnapshot", []);
+export function deleteUndoSnapshot(database: Database, snapshotId: string): void {
+  database.runSync("DELETE FROM undoSnapshots WHERE id = ?", [snapshotId]);
+}
+
+export function deleteExpiredUndoSnapshots(database: Database, now: Date): void {
+  database.runSync("DELETE FROM undoSnapshots WHERE replacedAt < ?", [getUndoCutoff(now)]);
 }

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 
 import type { QuoteFacts } from "./quoteFacts";
 
-type PriceChangeFacts = { businessName: string; currentPrice: string; newPrice: string };
+type PriceChangeFacts = { businessName: string; newPrice: string };
 
 function joinParagraphs(paragraphs: string[]): string {
   return paragraphs.filter((paragraph) => paragraph !== "").join("\n\n");
@@ -16,8 +16,8 @@ export function buildQuoteMessage(
 }
 
 export function buildPriceChangeMessage(
-  { businessName, currentPrice, newPrice }: PriceChangeFacts,
+  { businessName, newPrice }: PriceChangeFacts,
   t: TFunction,
 ): string {
-  return joinParagraphs([t("messages.priceChange", { currentPrice, newPrice }), businessName]);
+  return joinParagraphs([t("messages.priceChange", { newPrice }), businessName]);
 }

@@ -17,15 +17,15 @@ const STYLES = `
     -webkit-print-color-adjust: exact;
   }
   h1, h2, p { margin: 0; }
-  h1 { font-size: 24pt; line-height: 1.2; letter-spacing: -0.02em; }
+  h1 { font-size: 22pt; line-height: 1.2; letter-spacing: -0.02em; }
   h2 { margin-bottom: 3pt; color: ${lightColors.textSecondary}; font-size: 12pt; font-weight: 500; }
   header, .details, .price { display: flex; justify-content: space-between; gap: 20pt; }
   header { align-items: baseline; padding-bottom: 16pt; border-bottom: 3pt solid ${lightColors.primary}; }
   header p { flex: none; color: ${lightColors.accent}; font-weight: 600; letter-spacing: 0.12em; text-transform: uppercase; }
-  section { margin-top: 28pt; }
+  section { margin-top: 22pt; }
   .details div { flex: 1; }
   .details p { font-size: 17pt; font-weight: 600; }
-  .notes p { white-space: pre-wrap; }
+  .notes p { font-size: 12pt; line-height: 1.3; white-space: pre-wrap; }
   .price {
     align-items: center;
     padding: 20pt 24pt;

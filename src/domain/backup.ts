@@ -1,3 +1,5 @@
+import { subDays } from "date-fns/subDays";
+
 import type { Business } from "./business";
 import type { Client } from "./clients";
 import type { JobLaborRecord, JobRecord } from "./jobRecords";
@@ -21,7 +23,8 @@ export type BackupFile = Business & {
   jobLabor: JobLaborRecord[];
 };
 
-export type RestoreRequest = { backup: BackupFile; source: "file" | "undo" };
+/** undoSnapshotId is set when backup is the data that an earlier restore replaced. */
+export type RestoreRequest = { backup: BackupFile; undoSnapshotId?: string };
 
 /** intervalStart is the latest of first run, the last export and the last dismissal. */
 export function isBackupReminderDue(
@@ -35,6 +38,7 @@ export function isBackupReminderDue(
   );
 }
 
-export function canUndoRestore(restoredAt: Timestamp, now: Date): boolean {
-  return getElapsedDays(restoredAt, now) <= UNDO_RESTORE_DAYS;
+/** Returns the time of the oldest restore that can still be undone. */
+export function getUndoCutoff(now: Date): Timestamp {
+  return subDays(now, UNDO_RESTORE_DAYS).toISOString();
 }

@@ -46,7 +46,8 @@ export function searchClients<Item extends SearchableClient>(
 
 /** Returns the first clients that typedText matches, except the one that it already names. */
 export function suggestClients(clients: SearchableClient[], typedText: string): SearchableClient[] {
-  return searchClients(clients, typedText)
+  // "Maple St." still suggests "Maple St".
+  return searchClients(clients, typedText.trim().replace(/[.,]$/, ""))
     .slice(0, MAX_SUGGESTION_COUNT)
     .filter(({ nickname }) => createNicknameKey(nickname) !== createNicknameKey(typedText));
 }

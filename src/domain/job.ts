@@ -75,14 +75,16 @@ export type LoggedJob = SavedFields &
 
 export type Job = UnloggedJob | LoggedJob;
 
-/** One row of a job list. */
-export type JobSummary = Pick<Job, "id" | "date" | "createdAt" | "status" | "quotedPrice"> & {
-  nickname: string;
-  /** Actual paid hours of a logged job, otherwise planned. */
-  paidHours: DecimalString;
-  actualProfit: MinorUnits | null;
-  isBelowPlan: boolean;
-};
+/** The paid hours of all workers together, and how many workers have any. */
+export type LaborSummary = { paidHours: DecimalString; workerCount: number };
+
+/** One row of a job list. Its labor is the actual one for a logged job, otherwise the planned. */
+export type JobSummary = Pick<Job, "id" | "date" | "createdAt" | "status" | "quotedPrice"> &
+  LaborSummary & {
+    nickname: string;
+    actualProfit: MinorUnits | null;
+    isBelowPlan: boolean;
+  };
 
 export type JobFilters = {
   searchText: string;

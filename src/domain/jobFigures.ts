@@ -1,4 +1,4 @@
-import type { Actuals, JobPlan, WorkerRate } from "./job";
+import type { Actuals, JobPlan, LaborSummary, WorkerRate } from "./job";
 import type { MinorUnits } from "./money";
 import {
   calculateCosts,
@@ -9,7 +9,7 @@ import {
   type CostInputs,
   type ProfitBreakdown,
 } from "./pricing";
-import type { DecimalString } from "../lib/decimal";
+import { isPositive, type DecimalString } from "../lib/decimal";
 
 type JobCostInputs = Omit<CostInputs, "laborLines"> & {
   laborLines: (WorkerRate & { hours: DecimalString })[];
@@ -58,6 +58,13 @@ export function calculatePlanFigures(plan: JobPlan): ProfitBreakdown {
 
 export function calculateActualFigures(job: CostedActuals): ProfitBreakdown {
   return calculateProfit(calculateCosts(getActualInputs(job)), job.amountReceived, job.actualFee);
+}
+
+export function summarizeLabor(inputs: JobCostInputs): LaborSummary {
+  return {
+    paidHours: calculatePaidHours(inputs),
+    workerCount: inputs.laborLines.filter(({ hours }) => isPositive(hours)).length,
+  };
 }
 
 /** Returns the pay and the paid hours of workerId, both 0 when that worker is not in inputs. */

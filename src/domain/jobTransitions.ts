@@ -121,11 +121,9 @@ export function createRepeatQuote(job: Job, business: Business, today: CalendarD
     privateNotes: job.privateNotes,
     sourceJobId: job.id,
     quotedPrice: job.quotedPrice,
-    laborLines: job.laborLines.map(({ workerId, rateSnapshot, planHours }) => ({
-      workerId,
-      rateSnapshot,
-      planHours,
-    })),
+    laborLines: job.laborLines
+      .map(({ workerId, rateSnapshot, planHours }) => ({ workerId, rateSnapshot, planHours }))
+      .filter((line) => isPositive(line.planHours)),
     planSupplies: job.planSupplies,
     planDistance: job.planDistance,
     planDriveHours: job.planDriveHours,

@@ -49,6 +49,17 @@ it("recosts the visits at today's rates", () => {
   expect(suggestForJobs(BIWEEKLY_VISITS, { business }).meanActualCost).toBe(16100);
 });
 
+it.each([
+  ["overruns", "4", 3000],
+  ["newRates", "3", 3600],
+  ["lowPrice", "3", 3000],
+])("gives the cause %s to %s hours at a rate of %d", (expected, hours, hourlyRate) => {
+  const jobs = [buildVisit("2027-01-21", hours, { quotedPrice: 12000 })];
+  const business = buildBusiness({ workers: [{ ...OWNER, hourlyRate }] });
+
+  expect(suggestForJobs(jobs, { business }).cause).toBe(expected);
+});
+
 it("converts a visit in kilometers before it averages distances", () => {
   const jobs = [
     buildVisit("2027-01-21", "4"),

@@ -6,7 +6,7 @@ import { createRepeatQuote } from "./jobTransitions";
 import { QUANTITY_FRACTION_DIGITS } from "./limits";
 import { calculateMean, getMiddleValues, sumAmounts, type MinorUnits } from "./money";
 import { calculateTargetPrice, roundUpPrice } from "./pricing";
-import { applyCurrentRates, getCurrentRate } from "./rates";
+import { applyCurrentRates, getCurrentRate, hasOutdatedRates } from "./rates";
 import { countDaysBetween, type CalendarDate } from "../lib/calendar";
 import { getCurrencyDigits } from "../lib/currencies";
 import {
@@ -30,6 +30,8 @@ export type VisitHistory = { jobs: LoggedJob[]; dates: CalendarDate[] };
 export type PriceSuggestion = {
   currentPrice: MinorUnits;
   suggestedPrice: MinorUnits;
+  /** Why currentPrice misses the target margin. */
+  cause: "newRates" | "overruns" | "lowPrice";
   sampleJobCount: number;
   /** The mean actual cost of the sample jobs, at current rates. */
   meanActualCost: MinorUnits;
@@ -56,6 +58,7 @@ export function suggestPrice(
   const meanActualCost = calculateMean(
     sampleJobs.map((job) => calculateActualFigures(applyCurrentRates(job, business)).totalCost),
   );
+  const meanPlanCost = calculateMean(sampleJobs.map((job) => calculatePlanFigures(job).totalCost));
   const targetPrice = calculateTargetPrice(
     meanActualCost,
     referenceJob,
@@ -67,15 +70,20 @@ export function suggestPrice(
   return {
     currentPrice,
     suggestedPrice,
+    cause: meanActualCost > meanPlanCost ? getOverrunCause(sampleJobs, business) : "lowPrice",
     sampleJobCount: sampleJobs.length,
     meanActualCost,
-    meanPlanCost: calculateMean(sampleJobs.map((job) => calculatePlanFigures(job).totalCost)),
+    meanPlanCost,
     yearlyGain: visitsPerYear ? (suggestedPrice - currentPrice) * visitsPerYear : null,
     quote: {
       ...applyMeanActuals(createRepeatQuote(referenceJob, business, today), sampleJobs, business),
       quotedPrice: suggestedPrice,
     },
   };
+}
+
+function getOverrunCause(jobs: LoggedJob[], business: Business): PriceSuggestion["cause"] {
+  return jobs.some((job) => hasOutdatedRates(job, business)) ? "newRates" : "overruns";
 }
 
 /** A price that two jobs share is the regular price; a one-off deep clean does not set it. */

@@ -8,7 +8,7 @@ import type { Result } from "@/lib/result";
 
 import { useDatabaseWrite } from "./useDatabaseWrite";
 
-const DOUBLE_TAP_INTERVAL_MS = 600;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 type CreateJobResult = Result<Job, "limitReached" | "writeFailed" | "doubleTap">;
 

@@ -43,7 +43,8 @@ export function useReplaceDraft(): (newDraft: QuoteDraft) => Promise<boolean> {
   const blankForm = useBlankQuoteForm();
   const confirmAction = useConfirm();
 
-  return async (newDraft) => {
+  // Without its date, the new draft follows today's date until the user picks one.
+  return async ({ date, ...newDraft }) => {
     const draft = store.getState().quoteDraft;
     const losesChanges =
       hasEffectiveChanges(blankForm, draft) &&

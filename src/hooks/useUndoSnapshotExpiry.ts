@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { deleteExpiredUndoSnapshot } from "@/db/undoSnapshotRepository";
+import { deleteExpiredUndoSnapshots } from "@/db/undoSnapshotRepository";
 
 import { subscribeToBackground } from "./appState";
 import { useDatabaseWrite } from "./useDatabaseWrite";
@@ -8,5 +8,5 @@ import { useDatabaseWrite } from "./useDatabaseWrite";
 /** Deletes the expired data of "Undo restore" in the background, where it delays no screen. */
 export function useUndoSnapshotExpiry(): void {
   const runWrite = useDatabaseWrite();
-  useEffect(() => subscribeToBackground(() => runWrite(deleteExpiredUndoSnapshot)));
+  useEffect(() => subscribeToBackground(() => runWrite(deleteExpiredUndoSnapshots)));
 }

@@ -170,8 +170,7 @@ export const en = {
     help: "Add up the bills you pay even with no jobs: insurance, phone, ads, equipment.",
     monthlyBills: "Monthly bills",
     jobsPerMonth: "Jobs a month",
-    incomplete: "Fill in both",
-    apply: "Use {{amount}} per job",
+    result: "Overhead set to {{amount}} per job",
   },
   jobs: {
     emptyTitle: "No jobs yet — price your first clean.",
@@ -192,6 +191,8 @@ export const en = {
   draft: {
     resume: "Resume your draft",
     unsavedFor: "{{nickname}} · not saved yet",
+    inCalculator: "These numbers are your draft for {{nickname}}.",
+    startBlank: "Start a blank one",
     discardTitle: "Discard this quote?",
     discardMessage: "What you typed here will be cleared.",
     replaceTitle: "Replace your draft?",
@@ -214,6 +215,7 @@ export const en = {
     saveAs: "Save as",
     costs: "Costs",
     roundTrip: "Round trip",
+    travelCost: "{{amount}} of travel",
     noMileageRate: "Not counted: add a mileage rate in Settings",
     feesAndMargin: "Fees and margin",
     breakdown: "Where your price goes",
@@ -251,7 +253,7 @@ export const en = {
     durationEach: "{{duration}}, each person",
     increase: "{{field}}: add 15 minutes",
     decrease: "{{field}}: take off 15 minutes",
-    remove: "Take off this job: {{name}}",
+    removeTitle: "Take off this job",
   },
   payment: {
     title: "Payment",
@@ -266,6 +268,8 @@ export const en = {
     plannedLoss: "{{amount}} planned loss",
     margin: "{{margin}} margin",
     marginAndTarget: "{{margin}} margin, target {{target}}%",
+    paidTime_one: "{{duration}}",
+    paidTime_other: "{{duration}} across {{count}} people",
     profitAfterPay: "profit after your pay",
     lossAfterPay: "loss after your pay",
     nothingReceived: "nothing received",
@@ -355,8 +359,14 @@ export const en = {
     title: "Suggested price",
     regularPrice: "Regular price",
     upFrom: "up from {{price}}",
-    reason_one: "The last visit cost {{actual}}, against a plan of {{plan}}.",
-    reason_other:
+    newRates_one: "At today’s rates, the last visit costs {{actual}}. Its plan was {{plan}}.",
+    newRates_other:
+      "At today’s rates, the last {{count}} visits cost {{actual}} on average. Their plan was {{plan}}.",
+    lowPrice_one: "The last visit cost {{actual}}, so {{price}} misses your target margin.",
+    lowPrice_other:
+      "The last {{count}} visits cost {{actual}} on average, so {{price}} misses your target margin.",
+    overruns_one: "The last visit cost {{actual}}, against a plan of {{plan}}.",
+    overruns_other:
       "The last {{count}} visits cost {{actual}} on average, against a plan of {{plan}}.",
     yearlyGain: "The new price adds <b>about {{amount}} a year</b>.",
     messageClient: "Message client",
@@ -461,7 +471,7 @@ export const en = {
     },
     undo: {
       title: "Undo restore",
-      caption: "Back to your records of {{date}}",
+      caption: "Back to {{date}}, {{time}} · {{jobs}}",
       madeAt: "As it was on {{date}} at {{time}}",
       column: "After undo",
       lostJobs_one: "{{count}} job on this phone was not here before.",
@@ -532,7 +542,7 @@ export const en = {
   messages: {
     quote: "Cleaning quote for {{nickname}}\nDate: {{date}}\nPrice: {{price}}",
     priceChange:
-      "Hello! Thank you for trusting me with your home. To keep giving it the time it needs, the price per visit will go from {{currentPrice}} to {{newPrice}}, starting with your next clean. Please let me know if you have any questions.",
+      "Hello! Thank you for trusting me with your home. To keep giving it the time it needs, the price per visit will be {{newPrice}}, starting with your next clean. Please let me know if you have any questions.",
   },
   legal: {
     disclaimer: {

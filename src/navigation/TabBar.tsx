@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
@@ -37,7 +37,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              // The tab role maps to no VoiceOver trait.
+              role={Platform.OS === "ios" ? "button" : "tab"}
               aria-selected={isSelected}
               label={t(`tabs.${name}`)}
               onPress={() => navigation.navigate(name)}

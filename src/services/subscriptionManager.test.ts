@@ -1,5 +1,5 @@
-import { createBillingFake } from "../../dev/billingFake";
 import { createSubscriptionManager } from "./subscriptionManager";
+import { createBillingFake } from "../../dev/billingFake";
 
 function createManager(mode, billingOverrides = {}) {
   const billing = { ...createBillingFake(null), ...billingOverrides };

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { QuoteForm } from "@/domain/forms/quoteForm";
+import { createNicknameKey } from "@/lib/textKeys";
 
 /** Only the fields that the user changed. The others follow today's date and the defaults. */
 export type QuoteDraft = Partial<QuoteForm>;
@@ -14,7 +15,13 @@ export const quoteDraftSlice = createSlice({
     changeDraft: (draft, action: PayloadAction<QuoteDraft>) => ({ ...draft, ...action.payload }),
     replaceDraft: (_draft, action: PayloadAction<QuoteDraft>) => action.payload,
     clearDraft: () => initialState,
+    renameDraftClient(draft, action: PayloadAction<{ oldNickname: string; newNickname: string }>) {
+      const { oldNickname, newNickname } = action.payload;
+      if (createNicknameKey(draft.nickname ?? "") === createNicknameKey(oldNickname)) {
+        draft.nickname = newNickname;
+      }
+    },
   },
 });
 
-export const { changeDraft, replaceDraft, clearDraft } = quoteDraftSlice.actions;
+export const { changeDraft, replaceDraft, clearDraft, renameDraftClient } = quoteDraftSlice.actions;

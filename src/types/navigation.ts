@@ -23,7 +23,9 @@ export type StackParamList = {
   Upgrade: { keptNickname: string } | undefined;
   Legal: { document: "disclaimer" | "terms" | "privacy" };
   /** pickId makes a second pick of the same uri read the file again. */
-  Restore: { source: "file"; pickId: string; uri: string; byteCount: number } | { source: "undo" };
+  Restore:
+    | { source: "file"; pickId: string; uri: string; byteCount: number }
+    | { source: "undo"; snapshotId: string };
 };
 
 export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -9,6 +9,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+jest.mock("expo-haptics");
 jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
 
 // The preset's Modal never calls onDismiss, which iOS does when a modal has closed.

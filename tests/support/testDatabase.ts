@@ -34,7 +34,7 @@ export async function createDatabaseFromBackup(text = JSON.stringify(backupFixtu
   const database = await createMemoryDatabase();
   const result = parseBackupFile(text);
   if (!result.ok) throw new Error(`parseBackupFile refused text as ${result.error}`);
-  restoreBackup(database, { backup: result.value, source: "file" }, new Date());
+  restoreBackup(database, { backup: result.value }, new Date());
   return database;
 }
 

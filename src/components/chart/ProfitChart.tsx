@@ -34,7 +34,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
   );
   const axisOffset = VALUE_LABEL_HEIGHT + heightAboveAxis;
   const depth = heightBelowAxis + spacing.xs;
-  const columnWidth = (cardContentWidth - 2) / bars.length;
+  const columnWidth = cardContentWidth / bars.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, 48);
   const gap = columnWidth - barWidth;
   const widestValueEm = Math.max(...valueLabels.map((text) => estimateAmountWidth(text, 1)));
@@ -47,6 +47,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
 
   return (
     <View
+      style={[styles.chart, { width: cardContentWidth }]}
       accessible
       role="img"
       aria-label={`${title}: ${bars.map((bar) => `${bar.label} ${formatMoney(bar.profit)}`).join(", ")}`}
@@ -125,6 +126,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
 }
 
 const styles = StyleSheet.create({
+  chart: { alignSelf: "center" },
   plot: {
     height: VALUE_LABEL_HEIGHT + BAR_AREA_HEIGHT + 6,
     overflow: "hidden",

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { typography } from "@/constants/theme";
 import { useLayout } from "@/hooks/useLayout";
@@ -16,6 +17,7 @@ export function NumberInputBox({
   style,
   ...inputProps
 }: NumberInputBoxProps) {
+  const { t } = useTranslation();
   const { fontScale } = useLayout();
   const [width, setWidth] = useState(Infinity);
   const fittingFontSize =
@@ -26,6 +28,7 @@ export function NumberInputBox({
       keyboardType="decimal-pad"
       // This adds a Done bar to the iOS decimal pad, which has no return key.
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t("common.done")}
       autoCorrect={false}
       allowFontScaling={false}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

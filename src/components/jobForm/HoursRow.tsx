@@ -21,18 +21,9 @@ type HoursRowProps = FieldBinding & {
   inputLabel: string;
   caption: FieldCaption;
   autoFocus?: boolean;
-  /** When set, the minus button of an empty row removes the row. */
-  onRemove?: () => void;
 };
 
-export function HoursRow({
-  title,
-  inputLabel,
-  caption,
-  onRemove,
-  error,
-  ...inputProps
-}: HoursRowProps) {
+export function HoursRow({ title, inputLabel, caption, error, ...inputProps }: HoursRowProps) {
   const { t } = useTranslation();
   const { fieldFormat } = useFormatters();
   const { isCompact } = useLayout();
@@ -54,23 +45,12 @@ export function HoursRow({
           </AppText>
         </View>
         <View style={styles.stepper}>
-          {onRemove && value === "" ? (
-            <IconButton
-              label={t("labor.remove", { name: title })}
-              icon="user-x"
-              color="danger"
-              iconSize={18}
-              isFilled
-              onPress={onRemove}
-            />
-          ) : (
-            <IconButton
-              label={t("labor.decrease", { field: inputLabel })}
-              icon="minus"
-              isFilled
-              onPress={() => stepHours(-1)}
-            />
-          )}
+          <IconButton
+            label={t("labor.decrease", { field: inputLabel })}
+            icon="minus"
+            isFilled
+            onPress={() => stepHours(-1)}
+          />
           <NumberInputBox
             {...inputProps}
             label={inputLabel}

@@ -8,8 +8,10 @@ import { useJobFieldLabels } from "@/hooks/useJobFieldLabels";
 
 import type { FieldCaption } from "../fields/FieldFrame";
 import { RowCard } from "../RowCard";
+import { WrapRow } from "../WrapRow";
 import { AddWorkerButton } from "./AddWorkerButton";
 import { HoursRow } from "./HoursRow";
+import { RemoveWorkerButton } from "./RemoveWorkerButton";
 
 type LaborCardProps = {
   form: FormValues<LaborFields> & { bindInput: (field: LaborField) => InputBinding };
@@ -30,6 +32,7 @@ export function LaborCard({
   const { t } = useTranslation();
   const { getWorkerName, getHoursLabel } = useJobFieldLabels();
   const { laborLines, driveHours } = form.values;
+  const removableWorkerIds = laborLines.map((line) => line.workerId).filter(canRemoveWorker);
 
   function setHours(workerId: string, hours: string): void {
     form.changeValues({
@@ -62,11 +65,6 @@ export function LaborCard({
           value={hours}
           onChangeText={(text) => setHours(workerId, text)}
           autoFocus={focusesFirstRow && index === 0 && hours === ""}
-          onRemove={
-            laborLines.length > 1 && canRemoveWorker(workerId)
-              ? () => removeWorker(workerId)
-              : undefined
-          }
         />
       ))}
       <HoursRow
@@ -77,9 +75,14 @@ export function LaborCard({
         value={driveHours}
         onChangeText={(text) => form.changeValues({ driveHours: text })}
       />
-      {laborLines.length < MAX_WORKERS_PER_JOB && (
-        <AddWorkerButton laborLines={laborLines} onAdd={addWorker} />
-      )}
+      <WrapRow>
+        {laborLines.length < MAX_WORKERS_PER_JOB && (
+          <AddWorkerButton laborLines={laborLines} onAdd={addWorker} />
+        )}
+        {laborLines.length > 1 && removableWorkerIds.length > 0 && (
+          <RemoveWorkerButton workerIds={removableWorkerIds} onRemove={removeWorker} />
+        )}
+      </WrapRow>
     </RowCard>
   );
 }

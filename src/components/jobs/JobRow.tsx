@@ -31,7 +31,10 @@ export const JobRow = memo(function JobRow({
   const { formatMoney, formatDate } = useFormatters();
   const { describeProfit } = useProfitText();
   const { actualProfit, isBelowPlan } = job;
-  const title = titleKind === "nickname" ? job.nickname : formatDuration(job.paidHours);
+  const title =
+    titleKind === "nickname"
+      ? job.nickname
+      : t("job.paidTime", { duration: formatDuration(job.paidHours), count: job.workerCount });
 
   return (
     <RecordRow

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { spacing } from "@/constants/theme";
 import type { SheetState } from "@/hooks/useSheetState";
@@ -74,11 +75,17 @@ export function ChoiceSheet({ title, choices, state, searchLabel }: ChoiceSheetP
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
+        ListFooterComponent={searchLabel === undefined ? null : KeyboardSpacer}
         contentContainerStyle={styles.inset}
       />
     </Sheet>
   );
+}
+
+/** Lets the last choice scroll above the keyboard, which does not resize a Modal on Android. */
+function KeyboardSpacer() {
+  const height = useKeyboardState((keyboard) => keyboard.height);
+  return <View style={{ height }} />;
 }
 
 const styles = StyleSheet.create({

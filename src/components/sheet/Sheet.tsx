@@ -47,6 +47,7 @@ export function Sheet({ title, isOpen, isFullHeight, onClose, onDismiss, childre
           onPress={onClose}
         />
         <View
+          accessibilityViewIsModal
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,

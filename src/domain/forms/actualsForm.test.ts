@@ -5,7 +5,7 @@ import { createActualsForm, evaluateActualsForm } from "./actualsForm";
 const CASH_TERMS = { feePercent: "0", fixedFee: 0 };
 
 function getFeeAfterChanges(job, changes) {
-  const form = { ...createActualsForm(job, US_FORMAT), ...changes };
+  const form = { ...createActualsForm(job, buildBusiness().settings, US_FORMAT), ...changes };
   return evaluateActualsForm(form, job, buildBusiness(), US_FORMAT).actuals.actualFee;
 }
 
@@ -29,6 +29,12 @@ it("charges the fee when an unpaid card job is paid later", () => {
       amountReceived: "200",
     }),
   ).toBe(630);
+});
+
+it("lets the default fee of a cash job that was paid by card follow the amount", () => {
+  const job = buildLoggedJob({ actualFee: 479 }, CASH_TERMS);
+
+  expect(getFeeAfterChanges(job, { amountReceived: "200" })).toBe(630);
 });
 
 it("uses the default fee terms when a cash job is paid by card", () => {

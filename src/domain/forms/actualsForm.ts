@@ -1,5 +1,5 @@
 import type { CalendarDate } from "../../lib/calendar";
-import type { Business } from "../business";
+import type { Business, Settings } from "../business";
 import { findLaborLine, type Actuals, type Job, type WorkerRate } from "../job";
 import { calculateActualFigures, calculatePlanFigures } from "../jobFigures";
 import { getPlannedActuals } from "../jobTransitions";
@@ -8,7 +8,12 @@ import { calculateFee, hasFee, type FeeTerms } from "../pricing";
 import { getCurrentRate } from "../rates";
 import type { PlanComparison } from "../variance";
 import { createFieldReader, type FieldErrors } from "./fieldReader";
-import { formatAmountField, formatQuantityField, type FieldFormat } from "./fieldText";
+import {
+  formatAmountField,
+  formatQuantityField,
+  formatRequiredAmountField,
+  type FieldFormat,
+} from "./fieldText";
 import type { LaborField, LaborFields } from "./laborFields";
 
 type ActualsTextField = "supplies" | "distance" | "otherCosts" | "amountReceived" | "tip";
@@ -33,11 +38,16 @@ export type ActualsEvaluation = {
   errors: FieldErrors<ActualsField>;
 };
 
+/** A job that was planned as cash and then paid by card takes the default fee terms. */
+function getCardFeeTerms(job: Job, settings: Settings): FeeTerms {
+  return hasFee(job) ? job : settings;
+}
+
 /** Prefills the form from the actuals of a logged job, otherwise from its plan. */
-export function createActualsForm(job: Job, format: FieldFormat): ActualsForm {
+export function createActualsForm(job: Job, settings: Settings, format: FieldFormat): ActualsForm {
   const actuals: Actuals = job.status === "logged" ? job : getPlannedActuals(job);
   const { actualFee, amountReceived } = actuals;
-  const isComputedFee = actualFee === calculateFee(amountReceived, job);
+  const isComputedFee = actualFee === calculateFee(amountReceived, getCardFeeTerms(job, settings));
   const isCash = actualFee === 0 && (!hasFee(job) || !isComputedFee);
   return {
     date: actuals.date,
@@ -50,7 +60,7 @@ export function createActualsForm(job: Job, format: FieldFormat): ActualsForm {
     distance: formatQuantityField(actuals.actualDistance, format),
     otherCosts: formatAmountField(actuals.actualOther, format),
     isCash,
-    amountReceived: formatAmountField(amountReceived, format),
+    amountReceived: formatRequiredAmountField(amountReceived, format),
     paymentFee: isComputedFee || isCash ? null : formatAmountField(actualFee, format),
     tip: formatAmountField(actuals.tipAmount, format),
   };
@@ -62,13 +72,13 @@ export function evaluateActualsForm(
   business: Business,
   format: FieldFormat,
 ): ActualsEvaluation {
-  const { errors, readAmount, readQuantity } = createFieldReader<ActualsField>(format);
+  const { errors, readAmount, readRequiredAmount, readQuantity } =
+    createFieldReader<ActualsField>(format);
 
   function getFeeText(amountReceived: MinorUnits): string {
     if (form.isCash) return "";
 
-    // A job that was planned as cash and then paid by card takes the default fee terms.
-    const cardFeeTerms: FeeTerms = hasFee(job) ? job : business.settings;
+    const cardFeeTerms = getCardFeeTerms(job, business.settings);
     return form.paymentFee ?? formatAmountField(calculateFee(amountReceived, cardFeeTerms), format);
   }
 
@@ -85,7 +95,7 @@ export function evaluateActualsForm(
     actualSupplies: readAmount("supplies", form.supplies),
     actualDistance: readQuantity("distance", form.distance, "distance"),
     actualOther: readAmount("otherCosts", form.otherCosts),
-    amountReceived: readAmount("amountReceived", form.amountReceived),
+    amountReceived: readRequiredAmount("amountReceived", form.amountReceived),
     tipAmount: readAmount("tip", form.tip),
   };
   const feeText = getFeeText(actualsWithoutFee.amountReceived);
@@ -109,7 +119,7 @@ export function findOverpayment(
   return {
     amount,
     changes: {
-      amountReceived: formatAmountField(quotedPrice, format),
+      amountReceived: formatRequiredAmountField(quotedPrice, format),
       tip: formatAmountField(actuals.tipAmount + amount, format),
     },
   };

@@ -52,6 +52,11 @@ export function isCrewField(field: BusinessField): field is CrewField {
   return field.startsWith("crew");
 }
 
+/** A row that was added and never filled in is left out of the saved crew. */
+export function isBlankCrewMember({ name, hourlyRate }: CrewMemberText): boolean {
+  return name === "" && hourlyRate === "";
+}
+
 export function createFirstRunForm({ regionCode, currencyCode }: Region): BusinessForm {
   return {
     businessName: "",
@@ -112,7 +117,8 @@ export function evaluateBusinessForm(form: BusinessForm, format: FieldFormat): B
     isOwner: true,
     archived: false,
   };
-  const crew = form.crew.map(({ id, name, hourlyRate, archived }) => ({
+  const filledCrew = form.crew.filter((member) => !isBlankCrewMember(member));
+  const crew = filledCrew.map(({ id, name, hourlyRate, archived }) => ({
     id,
     name: readText(`crewName.${id}`, name, "workerName"),
     hourlyRate: readRequiredAmount(`crewRate.${id}`, hourlyRate),

@@ -11,16 +11,16 @@ export function addCrewMember(form: BusinessForm): BusinessForm {
   return { ...form, crew: [...form.crew, newMember] };
 }
 
-/** Converts mileageRate to distanceUnit. An invalid mileageRate is left as typed. */
-export function changeDistanceUnit(
+/** Returns the text of the form's mileageRate per distanceUnit. Invalid text is left as typed. */
+export function convertMileageRateField(
   form: BusinessForm,
   distanceUnit: DistanceUnit,
   format: FieldFormat,
-): BusinessForm {
+): string {
   const rate = parseMileageRateField(form.mileageRate, format);
-  if (!rate.ok) return { ...form, distanceUnit };
+  if (!rate.ok) return form.mileageRate;
   const convertedRate = convertMileageRate(rate.value, form.distanceUnit, distanceUnit);
-  return { ...form, distanceUnit, mileageRate: formatMileageRateField(convertedRate, format) };
+  return formatMileageRateField(convertedRate, format);
 }
 
 /** Keeps every amount's value. Trailing zeros go, because "30.00" is not valid in JPY. */

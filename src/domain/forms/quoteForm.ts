@@ -50,7 +50,7 @@ export type QuoteEvaluation = {
   errors: FieldErrors<QuoteField>;
   planError: PlanError | null;
   /** null while any field that determines the break-even and target prices has an error. */
-  subtotals: { labor: MinorUnits; nonLabor: MinorUnits } | null;
+  subtotals: { labor: MinorUnits; travel: MinorUnits; nonLabor: MinorUnits } | null;
   /** null while subtotals is null or there is a planError. */
   assessment: PriceAssessment | null;
 };
@@ -170,8 +170,8 @@ export function evaluateQuoteForm(
     return { quote, nickname, errors, planError: null, subtotals: null, assessment: null };
   }
 
-  const { labor, totalCost } = calculateCosts(getPlanInputs(quote));
-  const subtotals = { labor, nonLabor: totalCost - labor };
+  const { labor, travel, totalCost } = calculateCosts(getPlanInputs(quote));
+  const subtotals = { labor, travel, nonLabor: totalCost - labor };
   const planError = findPlanError(quote);
   const assessment = planError ? null : assessPrice(quote);
   return { quote, nickname, errors, planError, subtotals, assessment };

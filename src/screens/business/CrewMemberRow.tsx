@@ -12,7 +12,7 @@ import { WrapRow } from "@/components/WrapRow";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import { getWorker } from "@/domain/business";
-import type { CrewMemberText } from "@/domain/forms/businessForm";
+import { isBlankCrewMember, type CrewMemberText } from "@/domain/forms/businessForm";
 import { getCurrentRate } from "@/domain/rates";
 
 import type { BusinessFormController } from "./useBusinessForm";
@@ -27,10 +27,12 @@ type CrewMemberRowProps = {
 export function CrewMemberRow({ form, member, onChange, onRemove }: CrewMemberRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const isNew = member.name === "";
+  const isNew = isBlankCrewMember(member);
   const [isEditing, setIsEditing] = useState(isNew);
   const isValid =
-    form.isFieldValid(`crewName.${member.id}`) && form.isFieldValid(`crewRate.${member.id}`);
+    !isNew &&
+    form.isFieldValid(`crewName.${member.id}`) &&
+    form.isFieldValid(`crewRate.${member.id}`);
 
   function describePay(): string {
     const wage = getWorker(form.business, member.id).hourlyRate;

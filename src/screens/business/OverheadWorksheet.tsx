@@ -1,24 +1,34 @@
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { Columns } from "@/components/Columns";
 import { Divider } from "@/components/Divider";
 import { MoneyField } from "@/components/fields/MoneyField";
 import { NumberField } from "@/components/fields/NumberField";
+import { StatusLine } from "@/components/StatusLine";
 import { useFormatters } from "@/context/FormatContext";
 import { formatAmountField } from "@/domain/forms/fieldText";
 import { evaluateOverheadWorksheet } from "@/domain/forms/overheadWorksheet";
 import { useFormController } from "@/hooks/useFormController";
 import { useFormValues } from "@/hooks/useFormValues";
 
-export function OverheadWorksheet({ onApply }: { onApply: (overheadText: string) => void }) {
+/** Calls onResult as the user types, so that saving the form never drops a finished worksheet. */
+export function OverheadWorksheet({ onResult }: { onResult: (overheadText: string) => void }) {
   const { t } = useTranslation();
   const { fieldFormat, formatMoney } = useFormatters();
-  const formValues = useFormValues(() => ({ monthlyBills: "", jobsPerMonth: "" }));
-  const { overheadPerJob, errors } = evaluateOverheadWorksheet(formValues.values, fieldFormat);
-  const form = useFormController(formValues, errors);
+  const { values, changeValues } = useFormValues(() => ({ monthlyBills: "", jobsPerMonth: "" }));
+  const { overheadPerJob, errors } = evaluateOverheadWorksheet(values, fieldFormat);
 
+  function applyChanges(changes: Partial<typeof values>): void {
+    changeValues(changes);
+    const newOverhead = evaluateOverheadWorksheet(
+      { ...values, ...changes },
+      fieldFormat,
+    ).overheadPerJob;
+    if (newOverhead !== null) onResult(formatAmountField(newOverhead, fieldFormat));
+  }
+
+  const form = useFormController({ values, changeValues: applyChanges }, errors);
   return (
     <>
       <Divider />
@@ -33,17 +43,12 @@ export function OverheadWorksheet({ onApply }: { onApply: (overheadText: string)
         />
         <NumberField {...form.bindField("jobsPerMonth")} label={t("overhead.jobsPerMonth")} />
       </Columns>
-      <Button
-        variant="tinted"
-        size="small"
-        label={
-          overheadPerJob === null
-            ? t("overhead.incomplete")
-            : t("overhead.apply", { amount: formatMoney(overheadPerJob) })
-        }
-        isDisabled={overheadPerJob === null}
-        onPress={() => onApply(formatAmountField(overheadPerJob ?? 0, fieldFormat))}
-      />
+      {overheadPerJob !== null && (
+        <StatusLine
+          tone="accent"
+          message={t("overhead.result", { amount: formatMoney(overheadPerJob) })}
+        />
+      )}
     </>
   );
 }

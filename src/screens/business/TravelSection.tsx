@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -8,8 +9,8 @@ import { NumberField } from "@/components/fields/NumberField";
 import { Section } from "@/components/Section";
 import { SegmentedPicker } from "@/components/SegmentedPicker";
 import { useFormatters } from "@/context/FormatContext";
-import { DISTANCE_UNITS } from "@/domain/distance";
-import { changeDistanceUnit } from "@/domain/forms/businessFormChanges";
+import { DISTANCE_UNITS, type DistanceUnit } from "@/domain/distance";
+import { convertMileageRateField } from "@/domain/forms/businessFormChanges";
 import { isPositive } from "@/lib/decimal";
 import { formatDuration } from "@/lib/duration";
 
@@ -19,6 +20,19 @@ export function TravelSection({ form }: { form: BusinessFormController }) {
   const { t } = useTranslation();
   const { fieldFormat } = useFormatters();
   const { distanceUnit, driveHoursPerJob } = form.business.settings;
+  const lastConversion = useRef<{ sourceText: string; resultText: string } | null>(null);
+
+  function selectUnit(unit: DistanceUnit): void {
+    const sourceText = form.values.mileageRate;
+    // Switching back restores the earlier text: converting twice turns 0.70 into 0.7001.
+    const resultText =
+      lastConversion.current?.resultText === sourceText
+        ? lastConversion.current.sourceText
+        : convertMileageRateField(form.values, unit, fieldFormat);
+    lastConversion.current = { sourceText, resultText };
+    form.changeValues({ distanceUnit: unit, mileageRate: resultText });
+  }
+
   return (
     <Section title={t("category.travel")}>
       <Card>
@@ -29,7 +43,7 @@ export function TravelSection({ form }: { form: BusinessFormController }) {
             label: t(`distanceUnit.${unit}`),
           }))}
           value={distanceUnit}
-          onChange={(unit) => form.changeValues(changeDistanceUnit(form.values, unit, fieldFormat))}
+          onChange={selectUnit}
         />
         <Columns minColumnWidth={148}>
           <MoneyField

@@ -14,11 +14,6 @@ export function UsualCostsSection({ form }: { form: BusinessFormController }) {
   const { t } = useTranslation();
   const [isWorksheetOpen, setIsWorksheetOpen] = useState(false);
 
-  function applyOverhead(overhead: string): void {
-    form.changeValues({ overhead });
-    setIsWorksheetOpen(false);
-  }
-
   return (
     <Section title={t("business.usualCosts")}>
       <Card>
@@ -30,13 +25,15 @@ export function UsualCostsSection({ form }: { form: BusinessFormController }) {
             labelAction={
               <LinkButton
                 isInline
-                label={t(isWorksheetOpen ? "common.cancel" : "overhead.open")}
+                label={t(isWorksheetOpen ? "common.done" : "overhead.open")}
                 onPress={() => setIsWorksheetOpen(!isWorksheetOpen)}
               />
             }
           />
         </Columns>
-        {isWorksheetOpen && <OverheadWorksheet onApply={applyOverhead} />}
+        {isWorksheetOpen && (
+          <OverheadWorksheet onResult={(overhead) => form.changeValues({ overhead })} />
+        )}
       </Card>
     </Section>
   );

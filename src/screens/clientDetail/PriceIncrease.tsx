@@ -36,7 +36,7 @@ export function PriceIncrease({ suggestion, detail, onOpenDraft }: PriceIncrease
   const shareNotice = useAsyncAction(
     () =>
       sharing.shareText(
-        buildPriceChangeMessage({ businessName: settings.businessName, currentPrice, newPrice }, t),
+        buildPriceChangeMessage({ businessName: settings.businessName, newPrice }, t),
       ),
     t("common.couldNotShare"),
   );
@@ -54,7 +54,8 @@ export function PriceIncrease({ suggestion, detail, onOpenDraft }: PriceIncrease
         <AppText color="textSecondary">{t("suggestion.upFrom", { price: currentPrice })}</AppText>
       </WrapRow>
       <AppText variant="small" color="textSecondary">
-        {t("suggestion.reason", {
+        {t(`suggestion.${suggestion.cause}`, {
+          price: currentPrice,
           count: suggestion.sampleJobCount,
           actual: formatMoney(suggestion.meanActualCost),
           plan: formatMoney(suggestion.meanPlanCost),

@@ -13,6 +13,8 @@ import { useClient } from "@/hooks/queries";
 import { useDatabaseWrite } from "@/hooks/useDatabaseWrite";
 import { useSuccessFeedback } from "@/hooks/useSuccessFeedback";
 import { useUnsavedChangesGuard } from "@/hooks/useUnsavedChangesGuard";
+import { renameDraftClient } from "@/store/quoteDraftSlice";
+import { useAppDispatch } from "@/store/store";
 import type { ScreenProps } from "@/types/navigation";
 
 export function RenameClientScreen({ route }: ScreenProps<"RenameClient">) {
@@ -22,6 +24,7 @@ export function RenameClientScreen({ route }: ScreenProps<"RenameClient">) {
 
 function RenameClientForm({ client }: { client: Client }) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const runWrite = useDatabaseWrite();
   const reportSuccess = useSuccessFeedback();
   const [text, setText] = useState(client.nickname);
@@ -40,6 +43,7 @@ function RenameClientForm({ client }: { client: Client }) {
     const write = runWrite((database) => renameClient(database, client.id, nickname.value));
     if (!write.ok) return;
     if (!write.value.ok) return setError({ code: write.value.error });
+    dispatch(renameDraftClient({ oldNickname: client.nickname, newNickname: nickname.value }));
     closeScreen();
     reportSuccess(t("client.renamed"));
   }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
@@ -11,6 +10,8 @@ import { TabTitle } from "@/components/TabTitle";
 import { listClientSummaries } from "@/db/clientQueries";
 import { searchClients } from "@/domain/clients";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { setClientSearch } from "@/store/clientSearchSlice";
+import { useAppDispatch, useAppSelector } from "@/store/store";
 
 import { ClientRow } from "./ClientRow";
 
@@ -18,7 +19,9 @@ export function ClientsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clients = useDatabaseQuery(["clientSummaries"], listClientSummaries);
-  const [searchText, setSearchText] = useState("");
+  const dispatch = useAppDispatch();
+  const searchText = useAppSelector((state) => state.clientSearch);
+  const setSearchText = (text: string) => dispatch(setClientSearch(text));
   const title = <TabTitle title={t("tabs.Clients")} />;
 
   if (clients.length === 0) {

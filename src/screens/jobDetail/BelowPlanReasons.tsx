@@ -7,6 +7,7 @@ import { RowCard } from "@/components/RowCard";
 import { Section } from "@/components/Section";
 import { useFormatters } from "@/context/FormatContext";
 import type { LoggedJob } from "@/domain/job";
+import { getActualInputs, summarizeLabor } from "@/domain/jobFigures";
 import type { MinorUnits } from "@/domain/money";
 import {
   calculateExtraPaidHours,
@@ -38,7 +39,8 @@ export function BelowPlanReasons({ job }: { job: LoggedJob }) {
     const extraHours = calculateExtraPaidHours(job);
     if (!isPositive(extraHours)) return t("reasons.higherPaidHours");
     const duration = formatDuration(extraHours);
-    return t(job.laborLines.length > 1 ? "reasons.crewTookLonger" : "reasons.tookLonger", {
+    const { workerCount } = summarizeLabor(getActualInputs(job));
+    return t(workerCount > 1 ? "reasons.crewTookLonger" : "reasons.tookLonger", {
       duration,
     });
   }

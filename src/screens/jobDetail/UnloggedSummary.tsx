@@ -6,9 +6,8 @@ import { FittedAmount } from "@/components/FittedAmount";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import type { UnloggedJob } from "@/domain/job";
-import { getPlanInputs } from "@/domain/jobFigures";
+import { getPlanInputs, summarizeLabor } from "@/domain/jobFigures";
 import { assessPrice } from "@/domain/priceAssessment";
-import { calculatePaidHours } from "@/domain/pricing";
 import { isWithinDoubleTap } from "@/hooks/useCreateJob";
 import { PRICE_LEVEL_TONES } from "@/hooks/useProfitText";
 import { formatDuration } from "@/lib/duration";
@@ -21,11 +20,13 @@ export function UnloggedSummary({ job }: { job: UnloggedJob }) {
   const { formatMoney, formatMargin, formatDecimal } = useFormatters();
   const { changeStatus } = useJobStatusActions();
   const { figures, marginPercent, level } = assessPrice(job);
+  const { paidHours, workerCount } = summarizeLabor(getPlanInputs(job));
   const margin = formatMargin(marginPercent);
 
   function markAsPlanned(): void {
     // On a new copy this button takes the position of Repeat job, and so gets its second tap.
-    if (!isWithinDoubleTap(job)) changeStatus(job, "planned");
+    if (job.sourceJobId !== null && isWithinDoubleTap(job)) return;
+    changeStatus(job, "planned");
   }
 
   return (
@@ -46,7 +47,7 @@ export function UnloggedSummary({ job }: { job: UnloggedJob }) {
         level === "atTarget"
           ? t("job.margin", { margin })
           : t("job.marginAndTarget", { margin, target: formatDecimal(job.targetMarginPercent) }),
-        formatDuration(calculatePaidHours(getPlanInputs(job))),
+        t("job.paidTime", { duration: formatDuration(paidHours), count: workerCount }),
       ]}
     >
       {job.status === "quote" && (

@@ -37,7 +37,7 @@ function LogActualsForm({ job, client }: JobWithClient) {
   const { fieldFormat, formatDay } = useFormatters();
   const runWrite = useDatabaseWrite();
   const reportSuccess = useSuccessFeedback();
-  const formValues = useFormValues(() => createActualsForm(job, fieldFormat));
+  const formValues = useFormValues(() => createActualsForm(job, business.settings, fieldFormat));
   const values = omitDeletedWorkers(formValues.values, business);
   const evaluation = evaluateActualsForm(values, job, business, fieldFormat);
   const form = useFormController({ ...formValues, values }, evaluation.errors);
@@ -45,6 +45,7 @@ function LogActualsForm({ job, client }: JobWithClient) {
   const sectionProps = { form, evaluation, job };
 
   function saveActuals(): void {
+    if (!form.validateFields()) return;
     if (!runWrite((database, now) => logJob(database, job.id, evaluation.actuals, now)).ok) return;
     closeScreen();
     reportSuccess(t("actuals.saved"));

@@ -15,8 +15,12 @@ export function CostsSection({ form, evaluation }: EditorSectionProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const { quote, subtotals } = evaluation;
-  const isDistanceUnpriced = isPositive(quote.planDistance) && !isPositive(quote.mileageRate);
-  const unpricedCaption: FieldCaption = { text: t("editor.noMileageRate"), color: "warning" };
+  function getTravelCaption(): FieldCaption | undefined {
+    if (!subtotals || !isPositive(quote.planDistance)) return undefined;
+    if (!isPositive(quote.mileageRate))
+      return { text: t("editor.noMileageRate"), color: "warning" };
+    return { text: t("editor.travelCost", { amount: formatMoney(subtotals.travel) }) };
+  }
 
   return (
     <Section
@@ -30,7 +34,7 @@ export function CostsSection({ form, evaluation }: EditorSectionProps) {
             {...form.bindField("distance")}
             label={t(`distanceUnit.${quote.distanceUnit}`)}
             placeholder={t("editor.roundTrip")}
-            caption={isDistanceUnpriced ? unpricedCaption : undefined}
+            caption={getTravelCaption()}
           />
           <MoneyField {...form.bindField("overhead")} label={t("field.overhead")} />
           <MoneyField {...form.bindField("otherCosts")} label={t("field.otherCosts")} />

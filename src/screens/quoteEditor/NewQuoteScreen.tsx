@@ -5,10 +5,12 @@ import type { ClientQuote } from "@/db/jobRepository";
 import { useCreateJob } from "@/hooks/useCreateJob";
 import { useQuoteDraft } from "@/hooks/useQuoteDraft";
 import { useSuccessFeedback } from "@/hooks/useSuccessFeedback";
+import { clearFilters } from "@/store/jobFiltersSlice";
 import { clearDraft } from "@/store/quoteDraftSlice";
 import { useAppDispatch } from "@/store/store";
 import type { ScreenProps } from "@/types/navigation";
 
+import { CalculatorDraftNotice } from "./CalculatorDraftNotice";
 import { DiscardButton } from "./DiscardButton";
 import { QuoteEditor } from "./QuoteEditor";
 
@@ -28,6 +30,8 @@ export function NewQuoteScreen({ navigation, route }: ScreenProps<"NewQuote">) {
     const result = createJob(clientQuote);
     if (result.ok) {
       dispatch(clearDraft());
+      // An active filter could hide the new job from Jobs.
+      dispatch(clearFilters());
       navigation.replace("JobDetail", { jobId: result.value.id });
       reportSuccess(t("editor.saved"));
     } else if (result.error === "limitReached") {
@@ -40,6 +44,7 @@ export function NewQuoteScreen({ navigation, route }: ScreenProps<"NewQuote">) {
       <QuoteEditor
         formValues={draft}
         onSave={saveQuote}
+        notice={<CalculatorDraftNotice nicknameText={draft.values.nickname} />}
         onLeaveCalculator={() => navigation.setParams({ isCalculator: false })}
       />
     );

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
@@ -27,6 +27,8 @@ import { PriceBreakdown } from "./PriceBreakdown";
 import { PriceFooter } from "./PriceFooter";
 import { PricePanel } from "./PricePanel";
 
+const HIDDEN_IN_CALCULATOR = ["nickname", "notes", "privateNotes"];
+
 type QuoteEditorProps = {
   formValues: FormValues<QuoteForm>;
   onSave: (clientQuote: ClientQuote) => void;
@@ -54,6 +56,12 @@ export function QuoteEditor({
   const evaluation = evaluateQuoteForm(formValues.values, business, snapshots, fieldFormat);
   const form = useFormController(formValues, evaluation.errors);
   const isCalculator = onLeaveCalculator !== undefined;
+
+  // A resumed draft can hold invalid text in a field that Calculator hides.
+  const hasHiddenError = HIDDEN_IN_CALCULATOR.some((field) => field === form.invalidField);
+  useEffect(() => {
+    if (hasHiddenError) onLeaveCalculator?.();
+  }, [hasHiddenError, onLeaveCalculator]);
 
   function selectPrice(price: MinorUnits): void {
     playTapHaptic();

@@ -18,13 +18,16 @@ import { useDatabaseWrite } from "@/hooks/useDatabaseWrite";
 import { useLayout } from "@/hooks/useLayout";
 import { useSuccessFeedback } from "@/hooks/useSuccessFeedback";
 import { getCalendarDate } from "@/lib/calendar";
+import { setClientSearch } from "@/store/clientSearchSlice";
 import { clearFilters } from "@/store/jobFiltersSlice";
 import { clearDraft } from "@/store/quoteDraftSlice";
 import { useAppDispatch } from "@/store/store";
 
 const RECORD_KINDS = ["jobs", "clients", "crew"] as const;
 
-export function RestoreConfirmation({ backup, source }: RestoreRequest) {
+export function RestoreConfirmation(request: RestoreRequest) {
+  const { backup, undoSnapshotId } = request;
+  const source = undoSnapshotId ? "undo" : "file";
   const { t } = useTranslation();
   const navigation = useNavigation();
   const database = useDatabase();
@@ -42,9 +45,10 @@ export function RestoreConfirmation({ backup, source }: RestoreRequest) {
   };
 
   const restore = useAsyncAction(() => {
-    if (!runWrite((_database, now) => restoreBackup(database, { backup, source }, now)).ok) return;
+    if (!runWrite((_database, now) => restoreBackup(database, request, now)).ok) return;
     dispatch(clearDraft());
     dispatch(clearFilters());
+    dispatch(setClientSearch(""));
     // At first run the navigator replaces its screens by itself.
     if (impact) navigation.navigate("Tabs", { screen: "Jobs" }, { pop: true });
     reportSuccess(t(`restore.${source}.done`));

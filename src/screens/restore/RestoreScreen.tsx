@@ -12,9 +12,12 @@ import type { ScreenProps } from "@/types/navigation";
 import { RestoreConfirmation } from "./RestoreConfirmation";
 import { useBackupToRestore, type RestoreRefusal } from "./useBackupToRestore";
 
-export function RestoreScreen({ route }: ScreenProps<"Restore">) {
-  const result = useBackupToRestore(route.params);
-  if (result?.ok) return <RestoreConfirmation backup={result.value} source={route.params.source} />;
+export function RestoreScreen({ route: { params } }: ScreenProps<"Restore">) {
+  const result = useBackupToRestore(params);
+  if (result?.ok) {
+    const undoSnapshotId = params.source === "undo" ? params.snapshotId : undefined;
+    return <RestoreConfirmation backup={result.value} undoSnapshotId={undoSnapshotId} />;
+  }
   return <Screen>{result ? <RefusalMessage cause={result.error} /> : <CheckingMessage />}</Screen>;
 }
 

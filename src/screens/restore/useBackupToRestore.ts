@@ -34,8 +34,8 @@ export function useBackupToRestore(params: StackParamList["Restore"]): BackupRes
     queryKey: ["backupToRestore", params],
     queryFn: async (): Promise<BackupResult> => {
       await waitForPaint();
-      if (params.source === "undo") return { ok: true, value: getUndoSnapshot(database) };
-      return readBackupFile(documentPicker, params);
+      if (params.source === "file") return readBackupFile(documentPicker, params);
+      return { ok: true, value: getUndoSnapshot(database, params.snapshotId) };
     },
     gcTime: 0,
   });

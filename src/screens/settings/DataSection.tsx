@@ -5,7 +5,7 @@ import { MenuRow } from "@/components/MenuRow";
 import { RowCard } from "@/components/RowCard";
 import { Section } from "@/components/Section";
 import { useFormatters } from "@/context/FormatContext";
-import { findUndoableRestoreTime } from "@/db/undoSnapshotRepository";
+import { listUndoSnapshots } from "@/db/undoSnapshotRepository";
 import { useBackupStatus } from "@/hooks/queries";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useExportBackup } from "@/hooks/useExportBackup";
@@ -18,10 +18,10 @@ import { useExportCsv } from "./useExportCsv";
 export function DataSection() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay } = useFormatters();
+  const { formatDay, formatTime } = useFormatters();
   const today = useToday();
   const { lastExportAt } = useBackupStatus();
-  const undoableRestoreTime = useDatabaseQuery(["undoableRestoreTime"], findUndoableRestoreTime);
+  const undoSnapshots = useDatabaseQuery(["undoSnapshots"], listUndoSnapshots);
   const exportBackup = useExportBackup();
   const exportCsv = useExportCsv();
   const pickBackup = usePickBackup();
@@ -52,15 +52,20 @@ export function DataSection() {
           caption={t("restore.file.caption")}
           onPress={pickBackup.runAction}
         />
-        {undoableRestoreTime !== null && (
+        {undoSnapshots.map(({ id, replacedAt, jobCount }) => (
           <MenuRow
+            key={id}
             icon="rotate-ccw"
             tone="warning"
             title={t("restore.undo.title")}
-            caption={t("restore.undo.caption", { date: formatTimestamp(undoableRestoreTime) })}
-            onPress={() => navigation.navigate("Restore", { source: "undo" })}
+            caption={t("restore.undo.caption", {
+              date: formatTimestamp(replacedAt),
+              time: formatTime(replacedAt),
+              jobs: t("common.jobCount", { count: jobCount }),
+            })}
+            onPress={() => navigation.navigate("Restore", { source: "undo", snapshotId: id })}
           />
-        )}
+        ))}
         <MenuRow
           icon="grid"
           tone="success"

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -28,6 +29,7 @@ const BENEFITS = [
 export function UpgradeScreen({ navigation, route }: ScreenProps<"Upgrade">) {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const isFocused = useIsFocused();
   const { isLargeText, canPinContent } = useLayout();
   const reportSuccess = useSuccessFeedback();
   const keptNickname = route.params?.keptNickname;
@@ -41,8 +43,8 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<"Upgrade">) {
 
   // Watching the entitlement also covers a restore, and a purchase that outlasts the timeout.
   useEffect(() => {
-    if (isPro) resumePreviousTask();
-  }, [isPro]);
+    if (isPro && isFocused) resumePreviousTask();
+  }, [isPro, isFocused]);
 
   return (
     <Screen
