@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 
 import { fonts, MAX_FONT_SCALE, typography, type ColorName } from "@/constants/theme";
@@ -12,7 +13,7 @@ export type AppTextProps = TextProps & {
   isTabular?: boolean;
 };
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = "body",
   weight,
   color = "text",
@@ -36,7 +37,7 @@ export function AppText({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ["tabular-nums"] },

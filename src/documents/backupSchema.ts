@@ -1,4 +1,5 @@
-import * as z from "zod/mini";
+// Metro does not tree-shake, and the version 4 entry points bundle messages in 60 languages.
+import { z } from "zod/v3";
 
 import { BACKUP_FORMAT_VERSION, type BackupFile } from "../domain/backup";
 import { DISTANCE_UNITS } from "../domain/distance";
@@ -20,23 +21,23 @@ const QUANTITY_PATTERN = new RegExp(`^\\d{1,11}(\\.\\d{1,${QUANTITY_FRACTION_DIG
 function createQuantitySchema(kind: QuantityKind) {
   const isValid = (value: string) =>
     QUANTITY_PATTERN.test(value) && isQuantityWithinLimit(value, kind);
-  return z.pipe(z.string().check(z.refine(isValid)), z.transform(normalizeDecimal));
+  return z.string().refine(isValid).transform(normalizeDecimal);
 }
 
 function createTextSchema(kind: TextKind) {
-  return z.string().check(z.refine((text) => findTextError(text, kind) === null));
+  return z.string().refine((text) => findTextError(text, kind) === null);
 }
 
-const id = z.guid();
-const amount = z.int().check(z.gte(0), z.lte(MAX_AMOUNT));
+const id = z.string().uuid();
+const amount = z.number().int().min(0).max(MAX_AMOUNT);
 const hours = createQuantitySchema("hours");
 const distance = createQuantitySchema("distance");
 
 // Timestamps are compared as text, so every accepted spelling is rewritten to a single one.
-const timestamp = z.pipe(
-  z.iso.datetime({ offset: true }),
-  z.transform((text) => new Date(text).toISOString()),
-);
+const timestamp = z
+  .string()
+  .datetime()
+  .transform((text) => new Date(text).toISOString());
 
 const pricingTerms = {
   feePercent: createQuantitySchema("feePercent"),
@@ -48,7 +49,7 @@ const pricingTerms = {
 
 const settings = z.object({
   businessName: createTextSchema("businessName"),
-  currency: z.string().check(z.refine(isCurrencyCode)),
+  currency: z.string().refine(isCurrencyCode),
   suppliesPerJob: amount,
   overheadPerJob: amount,
   driveHoursPerJob: hours,
@@ -70,7 +71,7 @@ const client = z.object({ id, nickname: createTextSchema("nickname"), createdAt:
 const jobFields = {
   id,
   clientId: id,
-  date: z.iso.date(),
+  date: z.string().date(),
   notes: createTextSchema("notes"),
   privateNotes: createTextSchema("notes"),
   quotedPrice: amount,
@@ -115,13 +116,13 @@ const laborLine = z.object({
   id,
   jobId: id,
   workerId: id,
-  rateSnapshot: z.int().check(z.gte(0), z.lte(MAX_RATE_SNAPSHOT)),
+  rateSnapshot: z.number().int().min(0).max(MAX_RATE_SNAPSHOT),
   planHours: hours,
   actualHours: z.nullable(hours),
 });
 
 /** Checks each value by itself and strips unknown keys. */
-export const backupSchema: z.ZodMiniType<BackupFile> = z.object({
+export const backupSchema: z.ZodType<BackupFile> = z.object({
   formatVersion: z.literal(BACKUP_FORMAT_VERSION),
   exportedAt: timestamp,
   settings,

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import { z } from "zod/v3";
 
 import { isBackupConsistent } from "./backupIntegrity";
 import { backupSchema } from "./backupSchema";
@@ -7,7 +7,7 @@ import type { Result } from "../lib/result";
 
 export type BackupError = "notABackup" | "damaged" | "newerVersion" | "tooLarge";
 
-const headerSchema = z.object({ formatVersion: z.int().check(z.gte(1)) });
+const headerSchema = z.object({ formatVersion: z.number().int().min(1) });
 
 /** Validates the whole of text. A backup that this function returns can be restored as it is. */
 export function parseBackupFile(text: string): Result<BackupFile, BackupError> {

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState, type RefCallback } from "react";
+import { useEffect, useMemo, useState, type RefCallback } from "react";
 
 import { listErrorFields, omitRequiredErrors, type FieldErrors } from "@/domain/forms/fieldReader";
 import type { FieldError } from "@/domain/limits";
+import { memoizeByKey } from "@/lib/collections";
 
 import type { FormValues } from "./useFormValues";
 
@@ -34,25 +35,25 @@ export function useFormController<Values, Field extends string>(
   { values, changeValues }: FormValues<Values>,
   allErrors: FieldErrors<Field>,
 ): FormController<Values, Field> {
-  const inputs = useRef(new Map<Field, FocusableInput | null>());
+  const [inputs] = useState(() => new Map<Field, FocusableInput | null>());
   const [failedAttempt, setFailedAttempt] = useState<{ field: Field } | null>(null);
-
-  // Focusing waits for the render, because a failed attempt can reveal a hidden field.
-  useEffect(() => {
-    if (failedAttempt) inputs.current.get(failedAttempt.field)?.focus();
-  }, [failedAttempt]);
-
   const invalidTextErrors = omitRequiredErrors(allErrors);
   const errors = failedAttempt ? allErrors : invalidTextErrors;
 
-  function bindInput(field: Field): InputBinding {
-    return {
-      error: errors[field],
-      ref: (input) => {
-        inputs.current.set(field, input);
-      },
-    };
-  }
+  // Fields are memoized components. Stable callbacks let a keystroke re-render only its own field.
+  const getCallbacks = useMemo(
+    () =>
+      memoizeByKey((field: Field) => ({
+        ref: (input: FocusableInput | null) => void inputs.set(field, input),
+        onChangeText: (text: string) => changeValues({ [field]: text } as Partial<Values>),
+      })),
+    [inputs, changeValues],
+  );
+
+  // Focusing waits for the render, because a failed attempt can reveal a hidden field.
+  useEffect(() => {
+    if (failedAttempt) inputs.get(failedAttempt.field)?.focus();
+  }, [inputs, failedAttempt]);
 
   return {
     values,
@@ -60,11 +61,11 @@ export function useFormController<Values, Field extends string>(
     errors,
     invalidField: listErrorFields(invalidTextErrors)[0],
     isFieldValid: (field) => allErrors[field] === undefined,
-    bindInput,
+    bindInput: (field) => ({ ref: getCallbacks(field).ref, error: errors[field] }),
     bindField: (field) => ({
-      ...bindInput(field),
+      ...getCallbacks(field),
+      error: errors[field],
       value: values[field] as string,
-      onChangeText: (text) => changeValues({ [field]: text } as Partial<Values>),
     }),
     validateFields: () => {
       const [field] = listErrorFields(allErrors);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 
 import { hasEffectiveChanges } from "@/lib/collections";
 
@@ -13,9 +13,13 @@ export function useFormValues<Values extends object>(
 ): FormValues<Values> & { hasChanges: boolean } {
   const [initialValues] = useState(createInitialValues);
   const [values, setValues] = useState(initialValues);
+  const changeValues = useCallback(
+    (changes: Partial<Values>) => setValues((currentValues) => ({ ...currentValues, ...changes })),
+    [],
+  );
   return {
     values,
-    changeValues: (changes) => setValues((currentValues) => ({ ...currentValues, ...changes })),
+    changeValues,
     hasChanges: hasEffectiveChanges(initialValues, values),
   };
 }

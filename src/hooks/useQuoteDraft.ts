@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormatters } from "@/context/FormatContext";
@@ -24,11 +25,10 @@ export function useQuoteDraft(): FormValues<QuoteForm> & { hasChanges: boolean }
   const draft = useAppSelector((state) => state.quoteDraft);
   const values = omitDeletedWorkers({ ...blankForm, ...draft }, business);
 
-  function changeValues(changes: QuoteDraft): void {
-    // A typed distance keeps its unit, even when the default unit is changed afterwards.
-    const unitChanges = changes.distance === undefined ? {} : { mileage: values.mileage };
-    dispatch(changeDraft({ ...unitChanges, ...changes }));
-  }
+  const changeValues = useCallback(
+    (changes: QuoteDraft) => dispatch(changeDraft(changes)),
+    [dispatch],
+  );
 
   return { values, changeValues, hasChanges: hasEffectiveChanges(blankForm, draft) };
 }

@@ -20,3 +20,13 @@ export function hasEffectiveChanges<Values extends object>(
 ): boolean {
   return JSON.stringify({ ...original, ...changes }) !== JSON.stringify(original);
 }
+
+/** Returns a function that calls createValue once for each key. */
+export function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    const value = valuesByKey.get(key) ?? createValue(key);
+    valuesByKey.set(key, value);
+    return value;
+  };
+}

@@ -1,4 +1,5 @@
 import type { CalendarDate, CalendarMonth, Timestamp } from "./calendar";
+import { memoizeByKey } from "./collections";
 
 const DATE_STYLES = {
   weekday: { weekday: "short" },
@@ -20,14 +21,13 @@ export type DateFormatter = ReturnType<typeof createDateFormatter>;
 
 export function createDateFormatter(locale: string) {
   // Constructing an Intl format is a slow native call on Hermes.
-  const formatCache: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+  const getFormat = memoizeByKey(
+    (style: DateStyle) =>
+      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: "UTC" }),
+  );
 
   function formatDate(date: CalendarDate, style: DateStyle): string {
-    formatCache[style] ??= new Intl.DateTimeFormat(locale, {
-      ...DATE_STYLES[style],
-      timeZone: "UTC",
-    });
-    return formatCache[style].format(new Date(`${date}T12:00:00Z`));
+    return getFormat(style).format(new Date(`${date}T12:00:00Z`));
   }
 
   return {

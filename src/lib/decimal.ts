@@ -62,5 +62,5 @@ export function compareDecimals(left: BigSource, right: BigSource): -1 | 0 | 1 {
 }
 
 export function isPositive(value: DecimalString): boolean {
-  return Big(value).gt(0);
+  return Number(value) > 0;
 }

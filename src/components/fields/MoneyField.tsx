@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import { useFormatters } from "@/context/FormatContext";
 import { formatRequiredAmountField } from "@/domain/forms/fieldText";
 
@@ -5,7 +7,7 @@ import { AppText } from "../AppText";
 import { NumberField } from "./NumberField";
 import type { TextFieldProps } from "./TextField";
 
-export function MoneyField(props: TextFieldProps) {
+export const MoneyField = memo(function MoneyField(props: TextFieldProps) {
   const { currencySymbol, fieldFormat } = useFormatters();
   return (
     <NumberField
@@ -23,4 +25,4 @@ export function MoneyField(props: TextFieldProps) {
       {...props}
     />
   );
-}
+});

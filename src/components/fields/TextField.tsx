@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { useFieldErrorText } from "@/hooks/useFieldErrorText";
 import type { FieldBinding } from "@/hooks/useFormController";
@@ -14,7 +14,7 @@ export type TextFieldProps = FieldBinding &
     isNumeric?: boolean;
   };
 
-export function TextField({
+export const TextField = memo(function TextField({
   labelAction,
   caption,
   error,
@@ -36,4 +36,4 @@ export function TextField({
       />
     </FieldFrame>
   );
-}
+});

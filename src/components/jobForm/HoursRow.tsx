@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -16,14 +17,21 @@ import { IconButton } from "../IconButton";
 
 const INPUT_WIDTH = 76;
 
-type HoursRowProps = FieldBinding & {
-  title: string;
-  inputLabel: string;
-  caption: FieldCaption;
-  autoFocus?: boolean;
-};
+type HoursRowProps = FieldBinding &
+  FieldCaption & {
+    title: string;
+    inputLabel: string;
+    autoFocus?: boolean;
+  };
 
-export function HoursRow({ title, inputLabel, caption, error, ...inputProps }: HoursRowProps) {
+export const HoursRow = memo(function HoursRow({
+  title,
+  inputLabel,
+  text,
+  color = "textSecondary",
+  error,
+  ...inputProps
+}: HoursRowProps) {
   const { t } = useTranslation();
   const { fieldFormat } = useFormatters();
   const { isCompact } = useLayout();
@@ -40,8 +48,8 @@ export function HoursRow({ title, inputLabel, caption, error, ...inputProps }: H
       <View style={isCompact ? styles.stackedControls : styles.inlineControls}>
         <View style={!isCompact && styles.inlineText}>
           <AppText weight="semibold">{title}</AppText>
-          <AppText variant="caption" color={caption.color ?? "textSecondary"}>
-            {caption.text}
+          <AppText variant="caption" color={color}>
+            {text}
           </AppText>
         </View>
         <View style={styles.stepper}>
@@ -78,7 +86,7 @@ export function HoursRow({ title, inputLabel, caption, error, ...inputProps }: H
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { LaborField, LaborFields } from "@/domain/forms/laborFields";
 import { MAX_WORKERS_PER_JOB } from "@/domain/limits";
-import type { InputBinding } from "@/hooks/useFormController";
-import type { FormValues } from "@/hooks/useFormValues";
+import type { FormController } from "@/hooks/useFormController";
 import { useJobFieldLabels } from "@/hooks/useJobFieldLabels";
 
 import type { FieldCaption } from "../fields/FieldFrame";
@@ -14,7 +13,7 @@ import { HoursRow } from "./HoursRow";
 import { RemoveWorkerButton } from "./RemoveWorkerButton";
 
 type LaborCardProps = {
-  form: FormValues<LaborFields> & { bindInput: (field: LaborField) => InputBinding };
+  form: Omit<FormController<LaborFields, LaborField>, "invalidField">;
   getWorkerCaption: (workerId: string) => FieldCaption;
   driveCaption: FieldCaption;
   canRemoveWorker: (workerId: string) => boolean;
@@ -31,7 +30,7 @@ export function LaborCard({
 }: LaborCardProps) {
   const { t } = useTranslation();
   const { getWorkerName, getHoursLabel } = useJobFieldLabels();
-  const { laborLines, driveHours } = form.values;
+  const { laborLines } = form.values;
   const removableWorkerIds = laborLines.map((line) => line.workerId).filter(canRemoveWorker);
 
   function setHours(workerId: string, hours: string): void {
@@ -61,19 +60,17 @@ export function LaborCard({
           {...form.bindInput(`hours.${workerId}`)}
           title={getWorkerName(workerId)}
           inputLabel={getHoursLabel(workerId)}
-          caption={getWorkerCaption(workerId)}
+          {...getWorkerCaption(workerId)}
           value={hours}
           onChangeText={(text) => setHours(workerId, text)}
           autoFocus={focusesFirstRow && index === 0 && hours === ""}
         />
       ))}
       <HoursRow
-        {...form.bindInput("driveHours")}
+        {...form.bindField("driveHours")}
         title={t("labor.drive")}
         inputLabel={t("field.driveHours")}
-        caption={driveCaption}
-        value={driveHours}
-        onChangeText={(text) => form.changeValues({ driveHours: text })}
+        {...driveCaption}
       />
       <WrapRow>
         {laborLines.length < MAX_WORKERS_PER_JOB && (

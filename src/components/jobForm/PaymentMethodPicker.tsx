@@ -1,10 +1,17 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-
-import type { FormValues } from "@/hooks/useFormValues";
 
 import { SegmentedPicker } from "../SegmentedPicker";
 
-export function PaymentMethodPicker({ form }: { form: FormValues<{ isCash: boolean }> }) {
+type PaymentMethodPickerProps = {
+  isCash: boolean;
+  onChange: (changes: { isCash: boolean }) => void;
+};
+
+export const PaymentMethodPicker = memo(function PaymentMethodPicker({
+  isCash,
+  onChange,
+}: PaymentMethodPickerProps) {
   const { t } = useTranslation();
   return (
     <SegmentedPicker
@@ -13,8 +20,8 @@ export function PaymentMethodPicker({ form }: { form: FormValues<{ isCash: boole
         { value: false, label: t("payment.card") },
         { value: true, label: t("payment.cash") },
       ]}
-      value={form.values.isCash}
-      onChange={(isCash) => form.changeValues({ isCash })}
+      value={isCash}
+      onChange={(value) => onChange({ isCash: value })}
     />
   );
-}
+});

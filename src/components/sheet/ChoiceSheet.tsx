@@ -26,6 +26,8 @@ export function ChoiceSheet({ title, choices, state, searchLabel }: ChoiceSheetP
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
   const pendingChoice = useRef<Choice | null>(null);
+  if (!state.wasOpened) return null;
+
   const searchKey = createSearchKey(searchText);
   const matchingChoices = searchKey
     ? choices.filter(({ label, detail = "" }) =>

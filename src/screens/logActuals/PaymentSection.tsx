@@ -21,7 +21,7 @@ export function PaymentSection({ form, evaluation, job }: ActualsSectionProps) {
   return (
     <Section title={t("payment.title")}>
       <Card>
-        <PaymentMethodPicker form={form} />
+        <PaymentMethodPicker isCash={form.values.isCash} onChange={form.changeValues} />
         <Columns minColumnWidth={130}>
           <MoneyField
             {...form.bindField("amountReceived")}

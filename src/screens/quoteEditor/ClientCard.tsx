@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,29 +9,39 @@ import { TextField } from "@/components/fields/TextField";
 import { SegmentedPicker } from "@/components/SegmentedPicker";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
-import { UNLOGGED_STATUSES } from "@/domain/job";
+import { UNLOGGED_STATUSES, type UnloggedStatus } from "@/domain/job";
+import type { FieldBinding } from "@/hooks/useFormController";
 import { useLayout } from "@/hooks/useLayout";
 import { useToday } from "@/hooks/useToday";
+import type { CalendarDate } from "@/lib/calendar";
 
 import { ClientSuggestions } from "./ClientSuggestions";
-import type { QuoteFormController } from "./editorProps";
+/** The binding is that of the nickname field. */
+type ClientCardProps = FieldBinding & {
+  date: CalendarDate;
+  /** null hides the choice, which a logged job does not have. */
+  status: UnloggedStatus | null;
+  onChange: (changes: { date: CalendarDate } | { status: UnloggedStatus }) => void;
+};
 
-type ClientCardProps = { form: QuoteFormController; showsStatus: boolean };
-
-export function ClientCard({ form, showsStatus }: ClientCardProps) {
+export const ClientCard = memo(function ClientCard({
+  date,
+  status,
+  onChange,
+  ...nicknameBinding
+}: ClientCardProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   const { isCompact } = useLayout();
   const today = useToday();
   // Suggestions stay after a blur, so that the form does not shift under the next tap.
   const [showsSuggestions, setShowsSuggestions] = useState(false);
-  const { nickname, date, status } = form.values;
 
   const suggestions = showsSuggestions && (
     <ClientSuggestions
-      typedText={nickname}
+      typedText={nicknameBinding.value}
       onSelect={(selectedNickname) => {
-        form.changeValues({ nickname: selectedNickname });
+        nicknameBinding.onChangeText(selectedNickname);
         setShowsSuggestions(false);
       }}
     />
@@ -42,7 +52,7 @@ export function ClientCard({ form, showsStatus }: ClientCardProps) {
       <View style={[styles.fields, !isCompact && styles.row]}>
         <View style={!isCompact && styles.nickname}>
           <TextField
-            {...form.bindField("nickname")}
+            {...nicknameBinding}
             label={t("editor.nicknameLabel")}
             placeholder={t("editor.nicknamePlaceholder")}
             autoCapitalize="words"
@@ -54,7 +64,7 @@ export function ClientCard({ form, showsStatus }: ClientCardProps) {
         {isCompact && suggestions}
         <DateTrigger
           value={date}
-          onChange={(newDate) => form.changeValues({ date: newDate })}
+          onChange={(newDate) => onChange({ date: newDate })}
           renderTrigger={(openPicker) => (
             <SelectField
               label={t("editor.date")}
@@ -66,17 +76,17 @@ export function ClientCard({ form, showsStatus }: ClientCardProps) {
         />
       </View>
       {!isCompact && suggestions}
-      {showsStatus && (
+      {status !== null && (
         <SegmentedPicker
           label={t("editor.saveAs")}
           options={UNLOGGED_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
           value={status}
-          onChange={(newStatus) => form.changeValues({ status: newStatus })}
+          onChange={(newStatus) => onChange({ status: newStatus })}
         />
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },

@@ -32,6 +32,10 @@ export function CostsSection({ form, evaluation }: EditorSectionProps) {
           <MoneyField {...form.bindField("supplies")} label={t("field.supplies")} />
           <NumberField
             {...form.bindField("distance")}
+            // A typed distance keeps its unit, even when the default unit is changed afterwards.
+            onChangeText={(distance) =>
+              form.changeValues({ distance, mileage: form.values.mileage })
+            }
             label={t(`distanceUnit.${quote.distanceUnit}`)}
             placeholder={t("editor.roundTrip")}
             caption={getTravelCaption()}

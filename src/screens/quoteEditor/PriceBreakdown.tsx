@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -28,6 +29,15 @@ const CATEGORIES = [
 
 /** "Where your price goes". It appears once the quote has valid costs and a price. */
 export function PriceBreakdown({ evaluation }: { evaluation: QuoteEvaluation }) {
+  // The breakdown renders after the new price, so that it does not delay a keystroke.
+  return <BreakdownSection evaluation={useDeferredValue(evaluation)} />;
+}
+
+const BreakdownSection = memo(function BreakdownSection({
+  evaluation,
+}: {
+  evaluation: QuoteEvaluation;
+}) {
   const { t } = useTranslation();
   const business = useBusiness();
   const { formatMoney } = useFormatters();
@@ -91,7 +101,7 @@ export function PriceBreakdown({ evaluation }: { evaluation: QuoteEvaluation }) 
       </Card>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { height: 12, flexDirection: "row", gap: 2, borderRadius: radii.full, overflow: "hidden" },

@@ -55,6 +55,7 @@ export function QuoteEditor({
   const { canPinContent } = useLayout();
   const evaluation = evaluateQuoteForm(formValues.values, business, snapshots, fieldFormat);
   const form = useFormController(formValues, evaluation.errors);
+  const { date, status, isCash } = form.values;
   const isCalculator = onLeaveCalculator !== undefined;
 
   // A resumed draft can hold invalid text in a field that Calculator hides.
@@ -89,7 +90,14 @@ export function QuoteEditor({
     >
       {!canPinContent && pricePanel}
       {notice}
-      {!isCalculator && <ClientCard form={form} showsStatus={!loggedJob} />}
+      {!isCalculator && (
+        <ClientCard
+          {...form.bindField("nickname")}
+          date={date}
+          status={loggedJob ? null : status}
+          onChange={form.changeValues}
+        />
+      )}
       <LaborSection
         form={form}
         evaluation={evaluation}
@@ -99,8 +107,8 @@ export function QuoteEditor({
       <CostsSection form={form} evaluation={evaluation} />
       <Section title={t("editor.feesAndMargin")}>
         <Card>
-          <PaymentMethodPicker form={form} />
-          <FeeAndMarginFields bindField={form.bindField} hidesFees={form.values.isCash} />
+          <PaymentMethodPicker isCash={isCash} onChange={form.changeValues} />
+          <FeeAndMarginFields bindField={form.bindField} hidesFees={isCash} />
         </Card>
       </Section>
       <PriceBreakdown evaluation={evaluation} />
