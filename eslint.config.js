@@ -76,6 +76,7 @@ module.exports = defineConfig([
   {
     settings: { "import/resolver": { typescript: true } },
     rules: {
+      curly: ["error", "multi-line"],
       "import/no-unresolved": ["error", { ignore: ["^@tests/"] }],
       "import/order": [
         "error",

@@ -28,7 +28,7 @@ export function adaptSqlJs(connection: SqlJsConnection): Database {
         finalizeSync: () => void statement.free(),
       };
     },
-    // The same statements in the same order as expo-sqlite.
+    // As in expo-sqlite, BEGIN and COMMIT go through this.execSync, so a wrapper observes them.
     withTransactionSync(task) {
       try {
         this.execSync("BEGIN");

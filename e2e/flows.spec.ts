@@ -93,6 +93,37 @@ test("the spreadsheet has a header and a row for each job", async ({ app }) => {
   expect(csvText.split("\r\n")).toHaveLength(11);
 });
 
+test("Subscribe answers while the browser is offline", async ({ app, context }) => {
+  await app.startWithBackup("billing=offline");
+  await app.press("plan.goPro");
+  await context.setOffline(true);
+
+  await app.press("upgrade.subscribe");
+
+  await app.expectText("upgrade.storeUnavailable");
+});
+
+for (const [reducedMotion, expected] of [
+  ["reduce", true],
+  ["no-preference", false],
+]) {
+  test(`the tab pill ${expected ? "jumps" : "slides"} with reduced motion set to ${reducedMotion}`, async ({
+    app,
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.startWithoutJobs();
+    const pill = page.getByRole("tablist").locator("> div").first();
+    await page.clock.pauseAt("2027-01-26T17:00:00Z");
+
+    await app.getControl("tab", "tabs.Settings").dispatchEvent("click");
+    await app.expectText("plan.free");
+    await page.clock.runFor(64);
+
+    expect(await pill.evaluate((element) => element.style.left === "75%")).toBe(expected);
+  });
+}
+
 test("the preview stays phone-wide in a desktop window", async ({ app, page }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
 

@@ -81,6 +81,7 @@ describe("restoring", () => {
 
     await restoreFile(app, { ...fixture, entitlement: { ...PRO_ENTITLEMENT, isPro: isProInFile } });
 
+    expect(screen.getByText("Backup restored")).toBeOnTheScreen();
     expect(findEntitlement(app.database)).toEqual(entitlement);
   });
 });
@@ -160,6 +161,15 @@ describe("Undo restore", () => {
     expect(listAllJobs(app.database)).toHaveLength(10);
   });
 
+  it("is still offered on the thirtieth day", async () => {
+    await restoreFile(await renderApp({ jobs: STORED_JOBS }));
+
+    await returnToForegroundAt("2027-02-25T15:00:00Z");
+    await openTab("Settings");
+
+    expect(screen.getByText("Undo restore")).toBeOnTheScreen();
+  });
+
   it("is gone, with its data, after 30 days", async () => {
     const app = await renderApp({ jobs: STORED_JOBS });
     await restoreFile(app);
@@ -185,18 +195,21 @@ describe("exporting", () => {
     expect(sharing.shareFile.mock.lastCall[0].name).toBe(name);
   });
 
-  it("shows the busy state before it reads the jobs", async () => {
-    const { onStatement } = await renderApp({ jobs: STORED_JOBS });
-    await openTab("Settings");
-    let wasBusy = false;
-    onStatement.mockImplementationOnce(
-      () => (wasBusy = screen.queryByText("Preparing the file…") !== null),
-    );
+  it.each(["Export backup", "Export jobs as a spreadsheet"])(
+    "shows the busy state before %s reads the jobs",
+    async (title) => {
+      const { onStatement } = await renderApp({ jobs: STORED_JOBS });
+      await openTab("Settings");
+      let wasBusy = false;
+      onStatement.mockImplementationOnce(
+        () => (wasBusy = screen.queryByText("Preparing the file…") !== null),
+      );
 
-    await pressButton(/^Export backup,/);
+      await openSettingsRow(title);
 
-    expect(wasBusy).toBe(true);
-  });
+      expect(wasBusy).toBe(true);
+    },
+  );
 
   it("reports a failure, and records no export", async () => {
     const { sharing } = await renderApp();
@@ -215,10 +228,10 @@ describe("the backup reminder", () => {
   const isReminderShown = () => screen.queryByText("Your latest jobs have no backup.") !== null;
 
   it.each([
-    [10, DAY_30, true],
-    [9, DAY_30, false],
-    [10, DAY_29, false],
-  ])("with %d changed jobs on %s is shown: %s", async (jobCount, time, expected) => {
+    ["appears after 10 changed jobs and 30 days", 10, DAY_30, true],
+    ["waits for the tenth changed job", 9, DAY_30, false],
+    ["waits for the thirtieth day", 10, DAY_29, false],
+  ])("%s", async (_name, jobCount, time, expected) => {
     await renderApp({ jobs: Array(jobCount).fill({}) });
 
     await returnToForegroundAt(time);

@@ -150,6 +150,17 @@ describe("crew", () => {
     expect(findBusiness(database).workers[1].hourlyRate).toBe(1925);
   });
 
+  it("does not delete a saved member whose fields are cleared", async () => {
+    await renderApp();
+    await openSettingsRow("Crew");
+    await pressButton(/^Weekday crew,/);
+
+    await fillFields({ Name: "", "Hourly pay": "" });
+    await pressButton("Save");
+
+    expect(screen.getAllByText("Fill this in to save")).toHaveLength(2);
+  });
+
   it("deletes a removed member who is on no job", async () => {
     const { database } = await renderApp();
 

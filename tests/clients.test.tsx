@@ -125,13 +125,25 @@ describe("an underpriced client", () => {
   });
 
   it("is pointed to the two jobs when the regular price covers its costs", async () => {
-    const discountedJob = { quotedPrice: 16000, actuals: { amountReceived: 12000 } };
+    const discountedJob = { actuals: { amountReceived: 12000 } };
 
     await openClient({ jobs: [discountedJob, { ...discountedJob, date: "2027-01-06" }] });
 
     expect(screen.getByText(/^The regular price covers its costs/)).toBeOnTheScreen();
     expect(getButton("January 6, Paid less than quoted")).toBeOnTheScreen();
   });
+});
+
+it("returns to Clients when the only job of the open client moves to another nickname", async () => {
+  await openClient({ jobs: [{}] });
+  await openRow("3 h");
+  await pressButton("Edit");
+  await fillFields({ "Client nickname, on the quote": "Maple Ave" });
+  await pressButton("Save");
+
+  await goBack();
+
+  expect(listClientRowLabels()).toEqual(["Maple Ave, 1 job · none logged yet"]);
 });
 
 describe("renaming", () => {

@@ -57,6 +57,17 @@ describe("status", () => {
     expect(listAllJobs(database)).toMatchObject([{ status: "quote", amountReceived: null }]);
   });
 
+  it("keeps a worker without hours when Went as planned is undone", async () => {
+    const { database } = await openJob({
+      laborLines: [buildLaborLine(OWNER, "0"), buildLaborLine(CREW_MEMBER, "2")],
+    });
+    await pressButton("Went as planned");
+
+    await pressButton("Undo");
+
+    expect(listAllJobs(database)[0].laborLines).toHaveLength(2);
+  });
+
   it("returns to Planned when the actuals are cleared", async () => {
     const { database } = await openJob({ status: "quote", actuals: {} });
 
@@ -181,15 +192,18 @@ describe("Edit", () => {
     expect(getButton(/^(You|Weekday crew)$/)).toHaveAccessibleName("You");
   });
 
-  it("leaves no misspelled client behind after a nickname is corrected", async () => {
-    const { database } = await openJob();
-    await pressButton("Edit");
+  it.each(["Maple Ave", "MAPLE ST"])(
+    "leaves one client after the nickname is corrected to %s",
+    async (nickname) => {
+      const { database } = await openJob();
+      await pressButton("Edit");
 
-    await fillFields({ "Client nickname, on the quote": "Maple Ave" });
-    await pressButton("Save");
+      await fillFields({ "Client nickname, on the quote": nickname });
+      await pressButton("Save");
 
-    expect(listClients(database)).toMatchObject([{ nickname: "Maple Ave" }]);
-  });
+      expect(listClients(database)).toMatchObject([{ nickname }]);
+    },
+  );
 });
 
 describe.each(["unitedStates", "germany"])("saving unchanged with the locale %s", (localeName) => {
@@ -226,6 +240,16 @@ it("texts the five facts of a quote, and not the private note", async () => {
 
   expect(sharing.shareText).toHaveBeenCalledWith(
     "Cleaning quote for Maple St\nDate: January 20, 2027\nPrice: $149.75\n\nOven included\n\nBright Side Cleaning",
+  );
+});
+
+it("texts the quote in Spanish on a Spanish phone", async () => {
+  const { sharing } = await openJob({}, { locale: LOCALES.spanishInUnitedStates });
+
+  await pressButton("Mensaje");
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    "Cotización de limpieza para Maple St\nFecha: 20 de enero de 2027\nPrecio: $149.75\n\nBright Side Cleaning",
   );
 });
 

@@ -43,6 +43,17 @@ it("shows every job again after Clear filters", async () => {
   expect(listJobRowLabels()).toHaveLength(1);
 });
 
+it("clears a filter that would hide a repeated job", async () => {
+  await renderApp({ jobs: [{ actuals: {} }] });
+  await selectOption("Logged");
+
+  await openRow();
+  await pressButton("Repeat job");
+  await goBack();
+
+  expect(listJobRowLabels()).toHaveLength(2);
+});
+
 it("groups jobs by month, newest first", async () => {
   await renderApp({ jobs: [{ date: "2026-12-16" }, {}] });
 

@@ -102,7 +102,7 @@ it("does not read a blank amount received as nothing received", async () => {
 
   await pressButton("Save");
 
-  expect(screen.getByText("Fill this in to save")).toBeOnTheScreen();
+  expect(screen.getByText("Enter the amount received, or 0")).toBeOnTheScreen();
   expect(listAllJobs(database)[0].status).toBe("planned");
 });
 

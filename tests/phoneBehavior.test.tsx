@@ -1,7 +1,8 @@
-import { screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo, ScrollView, StatusBar, StyleSheet } from "react-native";
+import { act, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, BackHandler, ScrollView, StatusBar, StyleSheet } from "react-native";
 
 import {
+  chooseMenuItem,
   enterQuote,
   fillFields,
   getButton,
@@ -9,6 +10,7 @@ import {
   goBack,
   openRow,
   openSettingsRow,
+  openTab,
   pressButton,
 } from "./support/actions";
 import { buildBusiness } from "./support/builders";
@@ -77,30 +79,38 @@ it.each([
   expect(isInScrollingContent("Break-even")).toBe(expected);
 });
 
+async function openRenameForm() {
+  await openTab("Clients");
+  await openRow();
+  await chooseMenuItem("Rename client");
+}
+
 describe.each([
-  ["Edit job", () => openRow().then(() => pressButton("Edit"))],
-  ["Log actuals", () => openRow().then(() => pressButton("Log actuals"))],
-  ["Business defaults", () => openSettingsRow("Business defaults")],
-])("going back from %s", (_name, openForm) => {
+  ["Edit job", "Supplies", () => openRow().then(() => pressButton("Edit"))],
+  ["Log actuals", "Supplies", () => openRow().then(() => pressButton("Log actuals"))],
+  ["Business defaults", "Supplies", () => openSettingsRow("Business defaults")],
+  ["Crew", "Payroll costs on top of wages", () => openSettingsRow("Crew")],
+  ["Rename client", "Client nickname", openRenameForm],
+])("going back from %s", (_name, label, openForm) => {
   it("keeps changed text when the user declines", async () => {
     const { dialogs } = await renderApp({ jobs: [{}] });
     dialogs.confirm.mockResolvedValue(false);
     await openForm();
-    await fillFields({ Supplies: "14" });
+    await fillFields({ [label]: "14" });
 
     await goBack();
 
-    expect(getField("Supplies")).toHaveDisplayValue("14");
+    expect(getField(label)).toHaveDisplayValue("14");
   });
 
   it("leaves when the user confirms", async () => {
     await renderApp({ jobs: [{}] });
     await openForm();
-    await fillFields({ Supplies: "14" });
+    await fillFields({ [label]: "14" });
 
     await goBack();
 
-    expect(screen.queryByLabelText("Supplies")).toBeNull();
+    expect(screen.queryByLabelText(label)).toBeNull();
   });
 
   it("does not ask when nothing changed", async () => {
@@ -111,6 +121,18 @@ describe.each([
 
     expect(dialogs.confirm).not.toHaveBeenCalled();
   });
+});
+
+it("asks before the hardware Back button leaves a changed form", async () => {
+  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  const { dialogs } = await renderApp();
+  await openSettingsRow("Business defaults");
+  await fillFields({ Supplies: "14" });
+  const [, onHardwareBack] = addBackListener.mock.lastCall;
+
+  await act(async () => onHardwareBack());
+
+  expect(dialogs.confirm.mock.lastCall[0].title).toBe("Discard your changes?");
 });
 
 describe("a screen reader", () => {

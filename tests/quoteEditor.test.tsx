@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 
 import { listAllJobs } from "@/db/jobRepository";
 
@@ -123,6 +124,20 @@ describe("validation", () => {
     });
     expect(listAllJobs(database)).toEqual([]);
   });
+
+  it.each(["Client nickname, on the quote", "Your price"])(
+    "focuses a missing %s on Save",
+    async (label) => {
+      await renderApp();
+      await enterQuote({ [label]: "" });
+
+      await pressButton("Save");
+
+      expect(
+        TextInput.prototype.focus.mock.contexts.map((input) => input.props.accessibilityLabel),
+      ).toEqual([label]);
+    },
+  );
 
   it("reveals the client fields on Save in Calculator", async () => {
     await renderApp();

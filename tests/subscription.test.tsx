@@ -86,7 +86,7 @@ describe("the cached entitlement", () => {
   it.each([
     ["2027-01-30T12:00:00.000Z", "Cleanworth Pro"],
     ["2027-01-30T12:00:00.001Z", "Free plan"],
-  ])("gives, offline at %s, the %s", async (time, expected) => {
+  ])("is read offline at %s as %s", async (time, expected) => {
     await renderApp({ entitlement, billingMode: "offline" });
     await openTab("Settings");
 
@@ -142,7 +142,9 @@ describe("Upgrade", () => {
     await openUpgrade("slow");
 
     await pressButton("Subscribe");
-    await advanceTime(10_000);
+    await advanceTime(9500);
+    expect(getButton("Subscribe")).toBeBusy();
+    await advanceTime(500);
 
     expect(screen.getByText(STORE_UNAVAILABLE)).toBeOnTheScreen();
   });

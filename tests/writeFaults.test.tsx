@@ -59,10 +59,11 @@ const WRITES = [
 
 /** Fails the statement at failingIndex, counted from the next BEGIN, and records its source. */
 function failStatement(onStatement, failingIndex, failedSources = []) {
-  let statementIndex = -Infinity;
+  const sources = [];
   onStatement.mockImplementation((source) => {
-    statementIndex = source === "BEGIN" ? 0 : statementIndex + 1;
-    if (statementIndex !== failingIndex) return;
+    sources.push(source);
+    const beginIndex = sources.indexOf("BEGIN");
+    if (beginIndex === -1 || sources.length - 1 !== beginIndex + failingIndex) return;
     failedSources.push(source);
     throw new Error("database or disk is full");
   });

@@ -24,10 +24,11 @@ export function injectFault(faultName: string | null, services: Services): Servi
   switch (faultName) {
     case "open":
       return { ...services, openDatabase: throwInjectedFault };
-    case "version":
-      // A pragma is not copied to storage, so a reload removes the fault.
-      database.execSync("PRAGMA user_version = 999");
-      return services;
+    case "version": {
+      // The version is the only row that the app reads from a newer database.
+      const getFirstSync = <Row>() => ({ user_version: 999 }) as Row;
+      return { ...services, openDatabase: () => ({ ...database, getFirstSync }) };
+    }
     case "read":
       return failStatements((source) => source.startsWith("SELECT"));
     case "write":

@@ -33,6 +33,7 @@
         padding: 20px;
         border: 0;
         border-radius: 18px;
+        background: light-dark(#fff, #2c2c2e);
         font:
           15px/1.4 Inter_400Regular,
           sans-serif;

@@ -42,6 +42,10 @@ test("business defaults", async ({ app, page, captureState }) => {
   await app.pressRow(app.t("currency.title"));
   await app.fillField("currency.search", "jpy");
   await page.getByRole("radio", { name: "JPY" }).click();
+  await app.expectText("currency.refused", {
+    code: "JPY",
+    currentCode: app.usesLongestValues ? "CAD" : "USD",
+  });
   await captureState("business-currency-refused");
   await app.expireToast();
 

@@ -16,6 +16,17 @@ const CHART_CLIENTS = [
   buildClient("200-jobs", [{}, { ownerHours: "2.5" }, { ownerHours: "3.25" }], { visitCount: 200 }),
 ];
 
+/** Returns the distance from the top of the highest bar in chart to the bottom of the lowest. */
+function measureBarSpan(chart) {
+  const barColors = ["rgb(37, 99, 235)", "rgb(245, 158, 11)", "rgb(239, 68, 68)"];
+  const bars = [...chart.querySelectorAll("div")]
+    .filter((element) => barColors.includes(getComputedStyle(element).backgroundColor))
+    .map((element) => element.getBoundingClientRect());
+  return Math.round(
+    Math.max(...bars.map((bar) => bar.bottom)) - Math.min(...bars.map((bar) => bar.top)),
+  );
+}
+
 test("clients list", async ({ app, captureState }) => {
   await app.startWithBackup();
   await app.openTab("Clients");
@@ -75,6 +86,7 @@ test("flagged client whose price covers its costs", async ({ app, captureState }
   );
   await app.openTab("Clients");
   await app.pressRow("Maple St");
+  await app.expectText("suggestion.coversCosts");
   await captureState("client-price-covers-costs");
 });
 
@@ -87,6 +99,9 @@ test("the chart keeps its height for any profits", async ({ app, page, captureSt
     const chart = page.getByRole("img", { name: app.t("client.profitPerJob") });
     await chart.scrollIntoViewIfNeeded();
     expect((await chart.boundingBox()).height).toBe(130);
+    await expect
+      .poll(() => chart.evaluate(measureBarSpan))
+      .toBe(quote.nickname === "all-zeros" ? 0 : 88);
     await captureState(`client-chart-${quote.nickname}`);
     await app.goBack();
   }

@@ -41,6 +41,7 @@ test("calculator", async ({ app, captureState }) => {
 
   await app.fillField("field.feePercent", "30");
   await app.fillField("field.targetMarginPercent", "75");
+  await app.expectText("planError.feesAndMarginTooHigh");
   await captureState("editor-fees-and-margin-too-high");
 });
 
@@ -58,6 +59,7 @@ test("editing at old rates", async ({ app, page, captureState }) => {
   await page.goto("/?fault=write");
   await app.pressRow("Maple St");
   await app.press("job.edit");
+  await app.expectText("editor.savedRates.message");
   await captureState("editor-old-rates");
 
   await app.press("common.save");

@@ -48,14 +48,15 @@ test("unlogged jobs", async ({ app, captureState }) => {
 
 test("quote PDF", async ({ app, page, captureState }) => {
   await app.startWithBackup("plan=pro");
-  for (const [state, fault] of [
-    ["shared", ""],
-    ["busy", "hang"],
-    ["failed", "print"],
+  for (const [state, fault, indicator] of [
+    ["shared", "", page.locator("dialog iframe")],
+    ["busy", "hang", page.locator("[aria-busy=true]")],
+    ["failed", "print", page.getByText(app.t("pdf.failed"))],
   ]) {
     await page.goto(`/?fault=${fault}`);
     await app.pressRow("Blue door");
     await app.press("job.quotePdf");
+    await indicator.waitFor();
     await captureState(`job-pdf-${state}`);
   }
 });
@@ -79,6 +80,7 @@ test("log actuals", async ({ app, page, captureState }) => {
   await app.scrollToHeading("payment.title");
   await captureState("actuals-overpaid");
   await app.press("common.save");
+  await app.expectText("common.couldNotSave");
   await captureState("actuals-could-not-save");
   await app.expireToast();
 

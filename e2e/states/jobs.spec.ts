@@ -16,6 +16,7 @@ test("jobs list", async ({ app, page, captureState }) => {
   await captureState("jobs-filters-active");
 
   await app.fillField("jobs.search", "windows");
+  await app.expectText("jobs.noMatchesTitle");
   await captureState("jobs-no-matches");
   await app.press("jobs.clearFilters");
 
@@ -48,6 +49,7 @@ test("free limit", async ({ app, captureState }) => {
   await app.pressRow("Maple St");
   await app.press("job.repeat");
   await app.goBack();
+  await app.expectText("plan.limitReached");
   await captureState("jobs-at-limit");
 
   await app.pressRow("Maple St");

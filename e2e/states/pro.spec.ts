@@ -29,6 +29,7 @@ test("insights at a loss and on plan", async ({ app, captureState }) => {
   await captureState("insights-loss");
 
   await app.press("insights.previousMonth");
+  await app.expectText("insights.nothingBelowPlan");
   await captureState("insights-nothing-below-plan");
 });
 
@@ -40,17 +41,21 @@ test("upgrade", async ({ app, page, captureState }) => {
   await app.press("insights.unlock");
   await captureState("upgrade-ready");
   await app.press("upgrade.restorePurchases");
+  await app.expectText("upgrade.nothingToRestore");
   await captureState("upgrade-nothing-to-restore");
 
   await page.goto("/?billing=slow");
   await app.press("plan.goPro");
+  await app.expectText("upgrade.priceStatus.pending");
   await captureState("upgrade-loading-price");
   await app.press("upgrade.subscribe");
   await captureState("upgrade-purchasing");
 
   await page.goto("/?billing=offline");
   await app.press("plan.goPro");
+  await app.expectText("upgrade.priceStatus.error");
   await captureState("upgrade-no-price");
   await app.press("upgrade.subscribe");
+  await app.expectText("upgrade.storeUnavailable");
   await captureState("upgrade-offline");
 });

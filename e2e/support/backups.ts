@@ -49,7 +49,8 @@ export async function buildBackup(clients = DEMO_CLIENTS) {
 export function replaceWithLongestValue(key, value) {
   if (key === "currency") return "CAD";
   if (key === "mileageRate") return String(Number(value) * LONGEST_AMOUNT_FACTOR);
-  if (key in MAX_LENGTH_BY_KEY)
+  if (key in MAX_LENGTH_BY_KEY) {
     return (value + NAME_SUFFIX).slice(0, MAX_LENGTH_BY_KEY[key]).trim();
+  }
   return typeof value === "number" && AMOUNT_KEY.test(key) ? value * LONGEST_AMOUNT_FACTOR : value;
 }

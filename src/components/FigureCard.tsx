@@ -17,8 +17,8 @@ type FigureCardProps = { label: string; amount: MinorUnits | null; trend?: Trend
 /** One statistic, sized for half of a row. */
 export function FigureCard({ label, amount, trend }: FigureCardProps) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const amountText = amount === null ? "–" : formatMoney(amount);
+  const { formatOptionalMoney } = useFormatters();
+  const amountText = formatOptionalMoney(amount);
   const trendText = trend ? `, ${t(`trend.${trend}`)}` : "";
   return (
     <Card

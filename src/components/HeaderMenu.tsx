@@ -22,11 +22,11 @@ export function HeaderMenu({ title, choices }: { title: string; choices: Choice[
           label={t("common.moreActions")}
           icon="more-horizontal"
           iconSize={24}
-          onPress={sheet.open}
+          onPress={sheet.openSheet}
         />
       ),
     });
-  }, [navigation, title, t, sheet.open]);
+  }, [navigation, title, t, sheet.openSheet]);
 
   return <ChoiceSheet title={title} choices={choices} state={sheet} />;
 }

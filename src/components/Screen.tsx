@@ -8,7 +8,7 @@ import { useTheme } from "@/hooks/useTheme";
 
 import { ToastBar } from "./ToastBar";
 
-type ScreenProps = PropsWithChildren<{
+type ScreenLayoutProps = PropsWithChildren<{
   /** The navigation element that already covers one safe-area edge of this screen. */
   navigationBar?: "header" | "tabBar" | "none";
   /** Stays above the scrolling content. */
@@ -28,7 +28,7 @@ export function Screen({
   floatingAction,
   isScrollable = true,
   children,
-}: ScreenProps) {
+}: ScreenLayoutProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
@@ -46,6 +46,8 @@ export function Screen({
             // The margin leaves room for the error message under the focused field.
             bottomOffset={Math.max(footerHeight - bottomInset, 0) + 2 * spacing.xl}
             keyboardShouldPersistTaps="handled"
+            // A hardware keyboard can then scroll content that holds no control.
+            tabIndex={0}
             contentContainerStyle={[
               styles.content,
               { paddingBottom: uncoveredBottomInset + spacing.xl },

@@ -11,7 +11,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 type TouchableProps = Pick<
   PressableProps,
-  "role" | "disabled" | "hitSlop" | "aria-busy" | "aria-checked" | "aria-expanded" | "aria-selected"
+  "role" | "disabled" | "aria-busy" | "aria-checked" | "aria-selected"
 > & {
   /** The accessible name. */
   label: string;
@@ -20,7 +20,7 @@ type TouchableProps = Pick<
   children: ReactNode;
 };
 
-/** The base of every control: it requires a label and shows that it is pressed. */
+/** The base of buttons and rows: it requires a label and shows that it is pressed. */
 export function Touchable({
   label,
   role = "button",

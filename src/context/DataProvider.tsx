@@ -12,7 +12,10 @@ import { DatabaseContext } from "./DatabaseContext";
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
-    defaultOptions: { queries: { networkMode: "always", retry: false, staleTime: Infinity } },
+    defaultOptions: {
+      queries: { networkMode: "always", retry: false, staleTime: Infinity },
+      mutations: { networkMode: "always" },
+    },
   });
 }
 

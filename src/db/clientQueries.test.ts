@@ -28,6 +28,17 @@ describe("the underpriced flag", () => {
     expect((await summarizeVisits(...actualsList)).isUnderpriced).toBe(expected);
   });
 
+  it.each([
+    ["clears it when it is profitable", "6", false],
+    ["keeps it when it also misses the target", "9", true],
+  ])("after a one-off deep clean at another price %s", async (_name, hours, expected) => {
+    const regularVisit = { actuals: FIVE_POINTS_SHORT };
+    const deepClean = { date: "2027-01-25", quotedPrice: 30000, actuals: { hours: [hours] } };
+    const database = await createTestDatabase({ jobs: [regularVisit, regularVisit, deepClean] });
+
+    expect(listClientSummaries(database)[0].isUnderpriced).toBe(expected);
+  });
+
   it("uses each job's own target margin", async () => {
     const database = await createTestDatabase({
       jobs: [

@@ -14,15 +14,15 @@ import { NEWEST_FIRST, selectJobs } from "./jobRows";
 // Equivalent to status = 'logged', and answered by the jobsByClient index alone.
 const IS_LOGGED = "jobs.actualProfit IS NOT NULL";
 
-type UpcomingJob = Pick<Job, "id" | "date" | "quotedPrice">;
+type NewerQuote = Pick<Job, "id" | "date" | "quotedPrice">;
 
 export type ClientDetail = {
   summary: ClientSummary;
   history: VisitHistory;
   /** The newest logged or planned job or, when the client has only quotes, the newest quote. */
-  latestJob: Job | null;
+  jobToRepeat: Job | null;
   /** The highest-priced quote or planned job that is newer than the latest logged job. */
-  upcomingJob: UpcomingJob | null;
+  newerQuote: NewerQuote | null;
 };
 
 /** Runs two queries, whatever the number of clients that whereClause selects. */
@@ -71,9 +71,9 @@ function getVisitHistory(database: Database, clientId: string): VisitHistory {
   };
 }
 
-function findUpcomingJob(database: Database, latestLoggedJob: Job): UpcomingJob | null {
+function findNewerQuote(database: Database, latestLoggedJob: Job): NewerQuote | null {
   const { clientId, date, createdAt, id } = latestLoggedJob;
-  return database.getFirstSync<UpcomingJob>(
+  return database.getFirstSync<NewerQuote>(
     `SELECT id, date, quotedPrice FROM jobs WHERE clientId = ? AND (date, createdAt, id) > (?, ?, ?)
      ORDER BY quotedPrice DESC, date LIMIT 1`,
     [clientId, date, createdAt, id],
@@ -90,7 +90,8 @@ export function findClientDetail(database: Database, clientId: string): ClientDe
     selectJobs(database, `WHERE clientId = ? AND ${condition} ${NEWEST_FIRST} LIMIT 1`, [
       clientId,
     ])[0];
-  const latestJob = findLatestJob("status <> 'quote'") ?? findLatestJob("status = 'quote'") ?? null;
-  const upcomingJob = latestLoggedJob ? findUpcomingJob(database, latestLoggedJob) : null;
-  return { summary, history, latestJob, upcomingJob };
+  const jobToRepeat =
+    findLatestJob("status <> 'quote'") ?? findLatestJob("status = 'quote'") ?? null;
+  const newerQuote = latestLoggedJob ? findNewerQuote(database, latestLoggedJob) : null;
+  return { summary, history, jobToRepeat, newerQuote };
 }

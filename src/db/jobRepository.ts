@@ -6,7 +6,12 @@ import type { MinorUnits } from "@/domain/money";
 import { getMonthTimestampRange } from "@/lib/calendar";
 import type { Result } from "@/lib/result";
 
-import { deleteClientIfUnused, findOrCreateClient, getClient } from "./clientRepository";
+import {
+  deleteClientIfUnused,
+  findOrCreateClient,
+  getClient,
+  writeClients,
+} from "./clientRepository";
 import { countRows, runTransaction, type Database } from "./database";
 import { NEWEST_FIRST, selectJobs, writeJobs } from "./jobRows";
 
@@ -96,10 +101,12 @@ export function updateJobPlan(
   { nickname, quote }: ClientQuote,
   now: Date,
 ): void {
-  updateJob(database, jobId, now, (job) => ({
-    ...applyQuote(job, quote),
-    clientId: findOrCreateClient(database, nickname, now).id,
-  }));
+  updateJob(database, jobId, now, (job) => {
+    const client = findOrCreateClient(database, nickname, now);
+    // The nickname of the job's own client can differ in capitals, which corrects it.
+    if (client.id === job.clientId) writeClients(database, [{ ...client, nickname }]);
+    return { ...applyQuote(job, quote), clientId: client.id };
+  });
 }
 
 export function logJob(database: Database, jobId: string, actuals: Actuals, now: Date): void {

@@ -69,7 +69,7 @@ function deriveColumns(job: Job) {
   };
 }
 
-/** The only writer of job rows and their derived columns. Must run inside a transaction. */
+/** Every insert or update of a job goes through here. Must run inside a transaction. */
 export function writeJobs(database: Database, jobs: Job[]): void {
   upsertRows(
     database,

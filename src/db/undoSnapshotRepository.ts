@@ -38,6 +38,10 @@ export function deleteUndoSnapshot(database: Database, snapshotId: string): void
   database.runSync("DELETE FROM undoSnapshots WHERE id = ?", [snapshotId]);
 }
 
-export function deleteExpiredUndoSnapshots(database: Database, now: Date): void {
-  database.runSync("DELETE FROM undoSnapshots WHERE replacedAt < ?", [getUndoCutoff(now)]);
+export function listExpiredUndoSnapshotIds(database: Database, now: Date): string[] {
+  return database
+    .getAllSync<{ id: string }>("SELECT id FROM undoSnapshots WHERE replacedAt < ?", [
+      getUndoCutoff(now),
+    ])
+    .map(({ id }) => id);
 }

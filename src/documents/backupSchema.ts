@@ -36,7 +36,8 @@ const distance = createQuantitySchema("distance");
 // Timestamps are compared as text, so every accepted spelling is rewritten to a single one.
 const timestamp = z
   .string()
-  .datetime()
+  .datetime({ offset: true })
+  .refine((text) => !Number.isNaN(Date.parse(text)))
   .transform((text) => new Date(text).toISOString());
 
 const pricingTerms = {

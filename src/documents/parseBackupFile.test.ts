@@ -24,6 +24,7 @@ it.each([
   ["reordered keys", JSON.stringify(fixture, reverseKeys)],
   ["an unknown key", editFixture((backup) => (backup.jobs[0].color = "blue"))],
   ["an entitlement", editFixture((backup) => (backup.entitlement = { isPro: true }))],
+  ["timestamps with an offset", FIXTURE_TEXT.replaceAll("12:00:00.000Z", "17:30:00+05:30")],
   ["timestamps without milliseconds", FIXTURE_TEXT.replaceAll(".000Z", "Z")],
   ["trailing zeros in a decimal", editFixture((backup) => (backup.jobs[0].planDistance = "20.00"))],
 ])("reads the same backup from a file with %s", (_name, text) => {
@@ -53,6 +54,9 @@ it.each([
   ["labor for a missing job", (backup) => backup.jobs.pop()],
   ["a job without labor", (backup) => backup.jobLabor.pop()],
   ["an impossible date", (backup) => (backup.jobs[0].date = "2027-02-29")],
+  ["an impossible offset", (backup) => (backup.exportedAt = "2027-01-08T18:12:00+99:99")],
+  ["a version in quotes", (backup) => (backup.formatVersion = "1")],
+  ["letters in a decimal", (backup) => (backup.jobs[0].planDistance = "abc")],
   ["no owner", (backup) => (backup.workers[0].isOwner = false)],
   ["two owners", (backup) => (backup.workers[1].isOwner = true)],
   ["a repeated job id", (backup) => backup.jobs.push(backup.jobs[0])],

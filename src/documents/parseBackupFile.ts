@@ -18,12 +18,11 @@ export function parseBackupFile(text: string): Result<BackupFile, BackupError> {
     // trim also removes a byte-order mark, which JSON.parse rejects.
     json = JSON.parse(text.trim());
   } catch {
-    const hasBackupKeys = /"(formatVersion|jobLabor|quotedPrice)"/.test(text);
-    return { ok: false, error: hasBackupKeys ? "damaged" : "notABackup" };
+    return { ok: false, error: classifyUnreadableText(text) };
   }
 
   const header = headerSchema.safeParse(json);
-  if (!header.success) return { ok: false, error: "notABackup" };
+  if (!header.success) return { ok: false, error: classifyUnreadableText(text) };
   if (header.data.formatVersion > BACKUP_FORMAT_VERSION) {
     return { ok: false, error: "newerVersion" };
   }
@@ -31,6 +30,10 @@ export function parseBackupFile(text: string): Result<BackupFile, BackupError> {
   const backup = backupSchema.safeParse(json);
   if (!backup.success || !isBackupConsistent(backup.data)) return { ok: false, error: "damaged" };
   return { ok: true, value: clearDanglingSourceJobIds(backup.data) };
+}
+
+function classifyUnreadableText(text: string): BackupError {
+  return /"(formatVersion|jobLabor|planOverhead)"/.test(text) ? "damaged" : "notABackup";
 }
 
 function clearDanglingSourceJobIds(backup: BackupFile): BackupFile {

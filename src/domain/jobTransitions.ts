@@ -80,7 +80,7 @@ export function applyActuals(job: Job, actuals: Actuals, now: Date): LoggedJob {
   };
 }
 
-/** Sets status. A logged job loses its actuals and the workers who were not planned. */
+/** Sets status. A logged job loses its actuals and the workers who only had actual hours. */
 export function applyUnloggedStatus(job: Job, status: UnloggedStatus): UnloggedJob {
   if (job.status !== "logged") return { ...job, status };
   return {
@@ -88,7 +88,7 @@ export function applyUnloggedStatus(job: Job, status: UnloggedStatus): UnloggedJ
     ...NO_ACTUALS,
     status,
     laborLines: job.laborLines
-      .filter((line) => isPositive(line.planHours))
+      .filter((line) => isPositive(line.planHours) || !isPositive(line.actualHours))
       .map((line) => ({ ...line, actualHours: null })),
   };
 }

@@ -85,9 +85,9 @@ describe("the yearly gain", () => {
   });
 
   it.each([
-    ["2027-04-21", 78650],
-    ["2027-04-22", null],
-  ])("is, 90 or 91 days after the latest visit on %s, %s", (today, expected) => {
+    ["is shown 90 days", "2027-04-21", 78650],
+    ["is not shown 91 days", "2027-04-22", null],
+  ])("%s after the latest visit", (_name, today, expected) => {
     expect(suggestForJobs(BIWEEKLY_VISITS, { today }).yearlyGain).toBe(expected);
   });
 });

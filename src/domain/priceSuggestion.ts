@@ -30,6 +30,8 @@ export type VisitHistory = { jobs: LoggedJob[]; dates: CalendarDate[] };
 export type PriceSuggestion = {
   currentPrice: MinorUnits;
   suggestedPrice: MinorUnits;
+  /** False when currentPrice meets the target, even if suggestedPrice is rounded up above it. */
+  needsIncrease: boolean;
   /** Why currentPrice misses the target margin. */
   cause: "newRates" | "overruns" | "lowPrice";
   sampleJobCount: number;
@@ -70,6 +72,7 @@ export function suggestPrice(
   return {
     currentPrice,
     suggestedPrice,
+    needsIncrease: targetPrice > currentPrice,
     cause: meanActualCost > meanPlanCost ? getOverrunCause(sampleJobs, business) : "lowPrice",
     sampleJobCount: sampleJobs.length,
     meanActualCost,

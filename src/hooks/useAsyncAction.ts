@@ -2,12 +2,7 @@ import { useRef, useState } from "react";
 
 import { useToastActions } from "@/context/ToastContext";
 
-/** Resolves once the pending render is on screen: the first frame commits it, the second follows. */
-export function waitForPaint(): Promise<void> {
-  return new Promise((resolve) =>
-    requestAnimationFrame(() => requestAnimationFrame(() => resolve())),
-  );
-}
+import { waitForPaint } from "./waitForPaint";
 
 /**
  * Runs action once at a time and shows failureMessage if it throws. isBusy is painted before

@@ -5,6 +5,8 @@ import { insertJob, type ClientQuote } from "@/db/jobRepository";
 import { getMonthlyJobLimit } from "@/domain/entitlement";
 import type { Job } from "@/domain/job";
 import type { Result } from "@/lib/result";
+import { clearFilters } from "@/store/jobFiltersSlice";
+import { useAppDispatch } from "@/store/store";
 
 import { useDatabaseWrite } from "./useDatabaseWrite";
 
@@ -19,6 +21,7 @@ export function isWithinDoubleTap(job: Job): boolean {
 
 /** Returns a function that saves a new job within the monthly limit, once per double tap. */
 export function useCreateJob(): (clientQuote: ClientQuote) => CreateJobResult {
+  const dispatch = useAppDispatch();
   const runWrite = useDatabaseWrite();
   const lastCreatedJob = useRef<Job | null>(null);
 
@@ -32,7 +35,11 @@ export function useCreateJob(): (clientQuote: ClientQuote) => CreateJobResult {
     if (!write.ok) return { ok: false, error: "writeFailed" };
 
     const insertion = write.value;
-    if (insertion.ok) lastCreatedJob.current = insertion.value;
+    if (insertion.ok) {
+      lastCreatedJob.current = insertion.value;
+      // An active filter could hide the new job from Jobs.
+      dispatch(clearFilters());
+    }
     return insertion;
   };
 }

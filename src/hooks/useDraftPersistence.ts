@@ -1,9 +1,9 @@
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 
 import { saveQuoteDraft } from "@/db/draftRepository";
 import { useAppStore } from "@/store/store";
 
-import { subscribeToBackground } from "./appState";
+import { useBackgroundListener } from "./appState";
 import { useDatabaseWrite } from "./useDatabaseWrite";
 
 /**
@@ -21,6 +21,6 @@ export function useDraftPersistence(): () => void {
     if (runWrite((database) => saveQuoteDraft(database, draft)).ok) storedDraft.current = draft;
   }
 
-  useEffect(() => subscribeToBackground(storeDraft));
+  useBackgroundListener(storeDraft);
   return storeDraft;
 }

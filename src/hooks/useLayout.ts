@@ -7,7 +7,7 @@ const MIN_REGULAR_WIDTH = 360;
 const MIN_LARGE_FONT_SCALE = 1.3;
 
 /** Below this height, pinned content and the keyboard leave no room for the form between them. */
-const MIN_PINNING_HEIGHT = 760;
+const MIN_TALL_HEIGHT = 760;
 
 export function useLayout() {
   const { width, height, fontScale } = useWindowDimensions();
@@ -17,7 +17,8 @@ export function useLayout() {
     isLargeText,
     /** True when a row has less room for text than the design assumes. */
     isCompact: isLargeText || width < MIN_REGULAR_WIDTH,
-    canPinContent: !isLargeText && height >= MIN_PINNING_HEIGHT,
+    /** Large text counts as a short viewport, because fewer lines fit. */
+    hasTallViewport: !isLargeText && height >= MIN_TALL_HEIGHT,
     /** The width inside the screen's gutters and a card's padding. */
     cardContentWidth: Math.min(width, MAX_PHONE_WIDTH) - 4 * spacing.lg,
   };

@@ -45,7 +45,8 @@ export function useReplaceDraft(): (newDraft: QuoteDraft) => Promise<boolean> {
 
   // Without its date, the new draft follows today's date until the user picks one.
   return async ({ date, ...newDraft }) => {
-    const draft = store.getState().quoteDraft;
+    // A nickname alone, as left by a client's New quote, is not worth a confirmation.
+    const { nickname, ...draft } = store.getState().quoteDraft;
     const losesChanges =
       hasEffectiveChanges(blankForm, draft) &&
       hasEffectiveChanges({ ...blankForm, ...newDraft }, draft);

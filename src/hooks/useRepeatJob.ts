@@ -22,7 +22,7 @@ export function useRepeatJob({ onCreated, onUndone }: RepeatCallbacks) {
   const navigation = useNavigation();
   const business = useBusiness();
   const { fieldFormat } = useFormatters();
-  const createJob = useCreateJob();
+  const saveNewJob = useCreateJob();
   const replaceDraft = useReplaceDraft();
   const runWrite = useDatabaseWrite();
   const reportSuccess = useSuccessFeedback();
@@ -33,7 +33,7 @@ export function useRepeatJob({ onCreated, onUndone }: RepeatCallbacks) {
 
   return async function repeatJob(job: Job, nickname: string): Promise<void> {
     const quote = createRepeatQuote(job, business, getCalendarDate(new Date()));
-    const result = createJob({ nickname, quote });
+    const result = saveNewJob({ nickname, quote });
     if (result.ok) {
       onCreated(result.value.id);
       reportSuccess(t("job.repeated"), () => undoRepeat(result.value.id));

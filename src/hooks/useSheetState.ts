@@ -5,20 +5,20 @@ export type SheetState = {
   isOpen: boolean;
   /** False until the first opening, so that a query for the sheet's content can be deferred. */
   wasOpened: boolean;
-  open: () => void;
-  close: () => void;
+  openSheet: () => void;
+  closeSheet: () => void;
 };
 
 export function useSheetState(): SheetState {
   const [status, setStatus] = useState<"neverOpened" | "open" | "closed">("neverOpened");
-  const open = useCallback(() => {
+  const openSheet = useCallback(() => {
     Keyboard.dismiss();
     setStatus("open");
   }, []);
   return {
     isOpen: status === "open",
     wasOpened: status !== "neverOpened",
-    open,
-    close: () => setStatus("closed"),
+    openSheet,
+    closeSheet: () => setStatus("closed"),
   };
 }

@@ -183,7 +183,7 @@ export const en = {
     month: "Month",
     allMonths: "All months",
     belowPlan: "Below plan",
-    upToToday: "Up to today",
+    upToDate: "Up to {{date}}",
     noMatchesTitle: "No jobs match",
     noMatchesMessage: "Try other words, or fewer filters.",
     clearFilters: "Clear filters",
@@ -289,8 +289,7 @@ export const en = {
     loggedAsPlanned: "Logged as planned",
     repeated: "Repeated as a quote for today",
     deleted: "Job deleted",
-    repeatedAtNewRates:
-      "Your rates have changed since that job. This copy uses today’s rates, at the same price.",
+    repeatedAtNewRates: "Your rates have changed since that job. This copy uses today’s rates.",
     newerPrice: "A newer job for this client is priced at {{price}}.",
     clearTitle: "Clear the actuals?",
     clearMessage:
@@ -315,6 +314,7 @@ export const en = {
     durationAndPlan: "{{actual}}, plan {{plan}}",
     plan: "Plan {{plan}}",
     noHours: "Enter the hours worked to save",
+    noAmount: "Enter the amount received, or 0",
     saved: "Actuals saved",
   },
   clients: {

@@ -189,7 +189,7 @@ export const es: typeof en = {
     month: "Mes",
     allMonths: "Todos los meses",
     belowPlan: "Dejó menos",
-    upToToday: "Hasta hoy",
+    upToDate: "Hasta el {{date}}",
     noMatchesTitle: "Ningún trabajo coincide",
     noMatchesMessage: "Prueba otras palabras o menos filtros.",
     clearFilters: "Quitar filtros",
@@ -295,8 +295,7 @@ export const es: typeof en = {
     loggedAsPlanned: "Anotado igual que el plan",
     repeated: "Repetido como cotización de hoy",
     deleted: "Trabajo eliminado",
-    repeatedAtNewRates:
-      "Tus tarifas cambiaron desde ese trabajo. Esta copia usa las de hoy, con el mismo precio.",
+    repeatedAtNewRates: "Tus tarifas cambiaron desde ese trabajo. Esta copia usa las de hoy.",
     newerPrice: "Un trabajo más reciente de este cliente tiene un precio de {{price}}.",
     clearTitle: "¿Borrar lo anotado?",
     clearMessage:
@@ -321,6 +320,7 @@ export const es: typeof en = {
     durationAndPlan: "{{actual}}, plan {{plan}}",
     plan: "Plan {{plan}}",
     noHours: "Pon las horas trabajadas para guardar",
+    noAmount: "Pon lo que te pagaron, o 0",
     saved: "Quedó anotado",
   },
   clients: {

@@ -47,6 +47,13 @@ export function createNumberFormatter(locale: string, currency: string) {
     formatMoney,
     formatWholeMoney,
 
+    /** $1,234.50, or a dash when there is no amount */
+    formatOptionalMoney: (amount: number | null = null) =>
+      amount === null ? "–" : formatMoney(amount),
+
+    /** $8.35 for an amount of -835, where a word such as "loss" carries the sign */
+    formatUnsignedMoney: (amount: number) => formatMoney(Math.abs(amount)),
+
     /** −$4.00 for an amount of 400 */
     formatDeduction: (amount: number) => formatMoney(-amount),
 

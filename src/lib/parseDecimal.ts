@@ -10,6 +10,7 @@ type NumberParts = { integerPart: string; fractionPart: string };
 // A percent sign, or a currency symbol with an optional country prefix such as CA$ or R$. The cent
 // sign is excluded because it changes the value: "50¢" is not 50.
 const UNIT_SYMBOL = /%|(?:[A-Z]{2}|[ACRS])?(?!¢)\p{Sc}/u;
+// Arabic-Indic, Persian and full-width digits. Each range starts at a multiple of 16.
 const NON_LATIN_DIGIT = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
 const THOUSANDS_GROUPING = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*$/;
 const INDIAN_GROUPING = /^[1-9]\d?(,\d{2})+,\d{3}$/;
@@ -21,8 +22,9 @@ export function parseDecimal(
 ): Result<DecimalString, ParseDecimalError> {
   const numberText = normalizeCharacters(stripUnitSymbol(text));
   if (/^[-−–]/.test(numberText)) return { ok: false, error: "negative" };
-  if (!/\d/.test(numberText) || /[^\d., ]/.test(numberText))
+  if (!/\d/.test(numberText) || /[^\d., ]/.test(numberText)) {
     return { ok: false, error: "notANumber" };
+  }
 
   const parts = splitAtDecimalMark(numberText, options);
   if (!parts) return { ok: false, error: "ambiguous" };

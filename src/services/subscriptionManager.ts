@@ -14,7 +14,8 @@ export type SubscriptionManager = {
   purchasePro: () => Promise<BillingOutcome>;
   /** Resolves to whether Pro was restored. Rejects when the store is unavailable. */
   restorePurchases: () => Promise<boolean>;
-  refreshEntitlement: () => Promise<BillingOutcome>;
+  /** Never rejects: a failed refresh changes nothing. */
+  refreshEntitlement: () => Promise<unknown>;
 };
 
 /**

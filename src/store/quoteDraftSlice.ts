@@ -12,7 +12,11 @@ export const quoteDraftSlice = createSlice({
   name: "quoteDraft",
   initialState,
   reducers: {
-    changeDraft: (draft, action: PayloadAction<QuoteDraft>) => ({ ...draft, ...action.payload }),
+    changeDraft(draft, action: PayloadAction<QuoteDraft>) {
+      Object.assign(draft, action.payload);
+      // Without a typed distance, the unit follows the default again.
+      if (!draft.distance) delete draft.mileage;
+    },
     replaceDraft: (_draft, action: PayloadAction<QuoteDraft>) => action.payload,
     clearDraft: () => initialState,
     renameDraftClient(draft, action: PayloadAction<{ oldNickname: string; newNickname: string }>) {

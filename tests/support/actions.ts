@@ -44,8 +44,9 @@ export function getField(label) {
 }
 
 export async function fillFields(textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel))
+  for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(getField(label), text);
+  }
   await advanceTime(FRAME_MS);
 }
 

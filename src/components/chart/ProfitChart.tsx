@@ -33,7 +33,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
     bars.map((bar) => bar.profit),
   );
   const axisOffset = VALUE_LABEL_HEIGHT + heightAboveAxis;
-  const depth = heightBelowAxis + spacing.xs;
+  const negativeAreaHeight = heightBelowAxis + spacing.xs;
   const columnWidth = cardContentWidth / bars.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, 48);
   const gap = columnWidth - barWidth;
@@ -64,9 +64,9 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
             stepValue={axisOffset}
             stepHeight={axisOffset}
             noOfSections={1}
-            mostNegativeValue={-depth}
-            negativeStepValue={depth}
-            negativeStepHeight={depth}
+            mostNegativeValue={-negativeAreaHeight}
+            negativeStepValue={negativeAreaHeight}
+            negativeStepHeight={negativeAreaHeight}
             noOfSectionsBelowXAxis={1}
             width={cardContentWidth}
             barWidth={barWidth}

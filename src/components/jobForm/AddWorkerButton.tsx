@@ -52,7 +52,7 @@ export function AddWorkerButton({ laborLines, onAdd }: AddWorkerButtonProps) {
       <LinkButton
         label={t("crew.add")}
         icon="user-plus"
-        onPress={workerChoices.length > 0 ? sheet.open : openCrewForm}
+        onPress={workerChoices.length > 0 ? sheet.openSheet : openCrewForm}
       />
       <ChoiceSheet
         title={t("crew.add")}

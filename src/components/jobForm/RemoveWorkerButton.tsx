@@ -21,7 +21,7 @@ export function RemoveWorkerButton({ workerIds, onRemove }: RemoveWorkerButtonPr
   }));
   return (
     <>
-      <LinkButton label={t("crew.remove")} icon="user-x" onPress={sheet.open} />
+      <LinkButton label={t("crew.remove")} icon="user-x" onPress={sheet.openSheet} />
       <ChoiceSheet title={t("labor.removeTitle")} choices={choices} state={sheet} />
     </>
   );

@@ -3,10 +3,11 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { getProfitTone } from "@/constants/profitTones";
 import { radii, sizes } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import type { JobSummary } from "@/domain/job";
-import { getProfitTone, useProfitText } from "@/hooks/useProfitText";
+import { useProfitText } from "@/hooks/useProfitText";
 import { useTheme } from "@/hooks/useTheme";
 import { formatDuration } from "@/lib/duration";
 

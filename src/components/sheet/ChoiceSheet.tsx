@@ -37,7 +37,7 @@ export function ChoiceSheet({ title, choices, state, searchLabel }: ChoiceSheetP
 
   function closeSheet(): void {
     setSearchText("");
-    state.close();
+    state.closeSheet();
   }
 
   function runPendingChoice(): void {

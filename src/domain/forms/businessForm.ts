@@ -30,7 +30,13 @@ type CrewField = `crewName.${string}` | `crewRate.${string}`;
 
 export type BusinessField = BusinessTextField | CrewField;
 
-export type CrewMemberText = { id: string; name: string; hourlyRate: string; archived: boolean };
+export type CrewMemberText = {
+  id: string;
+  name: string;
+  hourlyRate: string;
+  archived: boolean;
+  isUnsaved?: boolean;
+};
 
 export type BusinessForm = Record<BusinessTextField, string> & {
   ownerId: string;
@@ -53,8 +59,12 @@ export function isCrewField(field: BusinessField): field is CrewField {
 }
 
 /** A row that was added and never filled in is left out of the saved crew. */
-export function isBlankCrewMember({ name, hourlyRate }: CrewMemberText): boolean {
-  return name === "" && hourlyRate === "";
+export function isBlankCrewMember({
+  name,
+  hourlyRate,
+  isUnsaved = false,
+}: CrewMemberText): boolean {
+  return isUnsaved && name === "" && hourlyRate === "";
 }
 
 export function createFirstRunForm({ regionCode, currencyCode }: Region): BusinessForm {

@@ -7,7 +7,7 @@ import { parseAmountField, parseMileageRateField } from "./fieldReader";
 import { formatMileageRateField, type FieldFormat } from "./fieldText";
 
 export function addCrewMember(form: BusinessForm): BusinessForm {
-  const newMember = { id: createId(), name: "", hourlyRate: "", archived: false };
+  const newMember = { id: createId(), name: "", hourlyRate: "", archived: false, isUnsaved: true };
   return { ...form, crew: [...form.crew, newMember] };
 }
 

@@ -23,7 +23,7 @@ export function CurrencyField({ form }: { form: BusinessFormController }) {
   const currentCode = form.values.currency;
 
   /** Stored amounts are minor units, so other digits would change the value of every saved job. */
-  async function canRelabelJobs({ code, digits }: Currency): Promise<boolean> {
+  async function confirmCurrencyChange({ code, digits }: Currency): Promise<boolean> {
     if (digits !== fieldFormat.currencyDigits) {
       showToast({ message: t("currency.refused", { code, currentCode }), kind: "error" });
       return false;
@@ -37,7 +37,7 @@ export function CurrencyField({ form }: { form: BusinessFormController }) {
 
   async function selectCurrency(currency: Currency): Promise<void> {
     if (currency.code === currentCode) return;
-    if (hasJobs && !(await canRelabelJobs(currency))) return;
+    if (hasJobs && !(await confirmCurrencyChange(currency))) return;
     form.changeValues(changeCurrency(form.values, currency.code, fieldFormat));
   }
 
@@ -51,7 +51,7 @@ export function CurrencyField({ form }: { form: BusinessFormController }) {
 
   return (
     <>
-      <SelectField label={t("currency.title")} value={currentCode} onPress={sheet.open} />
+      <SelectField label={t("currency.title")} value={currentCode} onPress={sheet.openSheet} />
       <ChoiceSheet
         title={t("currency.title")}
         searchLabel={t("currency.search")}

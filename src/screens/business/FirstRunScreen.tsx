@@ -19,12 +19,12 @@ import { useBusinessForm } from "./useBusinessForm";
 export function FirstRunScreen() {
   const { t } = useTranslation();
   const deviceLocale = useDeviceLocale();
-  const { canPinContent } = useLayout();
+  const { hasTallViewport } = useLayout();
   const pickBackup = usePickBackup();
   const form = useBusinessForm(() => createFirstRunForm(deviceLocale));
 
   const disclaimer = (
-    <AppText variant="caption" color="textSecondary" align={canPinContent ? "center" : undefined}>
+    <AppText variant="caption" color="textSecondary" align={hasTallViewport ? "center" : undefined}>
       {t("firstRun.disclaimer")}
     </AppText>
   );
@@ -34,7 +34,7 @@ export function FirstRunScreen() {
       navigationBar="none"
       footer={
         <>
-          {canPinContent && disclaimer}
+          {hasTallViewport && disclaimer}
           <BusinessFormFooter form={form} label={t("firstRun.start")} />
         </>
       }
@@ -44,11 +44,11 @@ export function FirstRunScreen() {
         <LinkButton label={t("restore.file.title")} onPress={pickBackup.runAction} />
       </WrapRow>
       <View style={styles.introduction}>
-        <AppText accessibilityRole="header" variant="title" style={canPinContent && styles.title}>
+        <AppText accessibilityRole="header" variant="title" style={hasTallViewport && styles.title}>
           {t("firstRun.title")}
         </AppText>
         <AppText color="textSecondary">{t("firstRun.subtitle")}</AppText>
-        {!canPinContent && disclaimer}
+        {!hasTallViewport && disclaimer}
       </View>
       <BusinessFormSections form={form} />
     </Screen>

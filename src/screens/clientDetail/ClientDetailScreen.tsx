@@ -1,3 +1,5 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
@@ -28,9 +30,14 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<"ClientDet
     onCreated: (copyId) => navigation.navigate("JobDetail", { jobId: copyId, isNewCopy: true }),
     onUndone: () => navigation.popTo("ClientDetail", { clientId }),
   });
+  // Moving a client's only job to another nickname deletes the client beneath Job detail.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && !detail) navigation.goBack();
+  }, [isFocused, detail, navigation]);
   if (!detail) return null;
 
-  const { summary, latestJob } = detail;
+  const { summary, jobToRepeat } = detail;
 
   async function openDraft(draft: QuoteDraft): Promise<void> {
     if (await replaceDraft(draft)) navigation.navigate("NewQuote", { isCalculator: false });
@@ -40,12 +47,12 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<"ClientDet
     label: t("editor.newQuote"),
     onPress: () => openDraft({ nickname: summary.nickname }),
   };
-  const footer = latestJob ? (
+  const footer = jobToRepeat ? (
     <ButtonPair
       secondary={newQuoteButton}
       primary={{
         label: t("client.repeatLastVisit"),
-        onPress: () => repeatJob(latestJob, summary.nickname),
+        onPress: () => repeatJob(jobToRepeat, summary.nickname),
       }}
     />
   ) : (

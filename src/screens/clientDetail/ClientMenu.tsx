@@ -7,14 +7,10 @@ import type { ClientSummary } from "@/domain/clients";
 import { useConfirm } from "@/hooks/useConfirm";
 import { useDatabaseWrite } from "@/hooks/useDatabaseWrite";
 import { useSuccessFeedback } from "@/hooks/useSuccessFeedback";
-import { changeFilters } from "@/store/jobFiltersSlice";
-import { useAppDispatch, useAppSelector } from "@/store/store";
 
 export function ClientMenu({ client }: { client: ClientSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const isJobFilter = useAppSelector((state) => state.jobFilters.clientId === client.id);
   const confirmAction = useConfirm();
   const runWrite = useDatabaseWrite();
   const reportSuccess = useSuccessFeedback();
@@ -26,9 +22,8 @@ export function ClientMenu({ client }: { client: ClientSummary }) {
       confirmLabel: t("client.deleteConfirm", { count: client.jobCount }),
       isDestructive: true,
     });
-    if (!isConfirmed || !runWrite((database) => deleteClientWithJobs(database, client.id)).ok)
-      return;
-    if (isJobFilter) dispatch(changeFilters({ clientId: null }));
+    if (!isConfirmed) return;
+    if (!runWrite((database) => deleteClientWithJobs(database, client.id)).ok) return;
     navigation.goBack();
     reportSuccess(t("client.deleted"));
   }

@@ -29,7 +29,7 @@ export function PriceIncrease({ suggestion, detail, onOpenDraft }: PriceIncrease
   const { sharing } = useServices();
   const { settings } = useBusiness();
   const { formatMoney, formatPrice, formatWholeMoney, formatDate, fieldFormat } = useFormatters();
-  const { upcomingJob, summary } = detail;
+  const { newerQuote, summary } = detail;
   const newPrice = formatPrice(suggestion.suggestedPrice);
   const currentPrice = formatPrice(suggestion.currentPrice);
 
@@ -69,13 +69,13 @@ export function PriceIncrease({ suggestion, detail, onOpenDraft }: PriceIncrease
         )}
       </AppText>
       <View style={styles.actions}>
-        {upcomingJob && upcomingJob.quotedPrice >= suggestion.suggestedPrice ? (
+        {newerQuote && newerQuote.quotedPrice >= suggestion.suggestedPrice ? (
           <>
             <StatusLine
               tone="success"
               message={t("suggestion.alreadyQuoted", {
-                price: formatPrice(upcomingJob.quotedPrice),
-                date: formatDate(upcomingJob.date, "longDay"),
+                price: formatPrice(newerQuote.quotedPrice),
+                date: formatDate(newerQuote.date, "longDay"),
               })}
             />
             <Button {...messageButton} variant="tinted" size="small" />

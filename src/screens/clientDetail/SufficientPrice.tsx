@@ -20,8 +20,9 @@ export function SufficientPrice({ price, underpricedJobs }: SufficientPriceProps
 
   function describeReasons(job: LoggedJob): string {
     const reasons = listBelowPlanReasons(compareWithPlan(job));
-    if (reasons.length === 0)
+    if (reasons.length === 0) {
       return t("suggestion.quotedLow", { price: formatPrice(job.quotedPrice) });
+    }
     return reasons.map(({ category }) => t(`reason.${category}`)).join(" · ");
   }
 

@@ -24,16 +24,16 @@ export function UnderpricedAdvice({ detail, onOpenDraft }: UnderpricedAdviceProp
   const suggestion = suggestPrice(detail.history, useBusiness(), useToday());
   if (!suggestion) return null;
 
-  const isIncrease = suggestion.suggestedPrice > suggestion.currentPrice;
+  const { needsIncrease } = suggestion;
   return (
     <Card style={[styles.card, { borderColor: colors.warningBorder }]}>
       <WrapRow>
         <AppText accessibilityRole="header" variant="small" color="textSecondary">
-          {t(isIncrease ? "suggestion.title" : "suggestion.regularPrice")}
+          {t(needsIncrease ? "suggestion.title" : "suggestion.regularPrice")}
         </AppText>
         <Chip label={t("clients.underpriced")} tone="warning" icon="alert-triangle" />
       </WrapRow>
-      {isIncrease ? (
+      {needsIncrease ? (
         <PriceIncrease suggestion={suggestion} detail={detail} onOpenDraft={onOpenDraft} />
       ) : (
         <SufficientPrice

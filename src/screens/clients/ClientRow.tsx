@@ -26,7 +26,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: ClientSum
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatOptionalMoney } = useFormatters();
   const { nickname, averageProfit, latestProfitPerHour, trend, isUnderpriced } = client;
   const avatarTone = isUnderpriced ? tones.warning : tones.accent;
   const averageText =
@@ -68,7 +68,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: ClientSum
             color={(latestProfitPerHour ?? 0) < 0 ? "danger" : "text"}
             isTabular
           >
-            {latestProfitPerHour === null ? "–" : formatMoney(latestProfitPerHour)}
+            {formatOptionalMoney(latestProfitPerHour)}
           </AppText>
         </>
       }

@@ -11,7 +11,7 @@ import type { OwnerEarnings } from "@/domain/insights";
 
 export function EarningsSection({ earnings }: { earnings: OwnerEarnings }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatUnsignedMoney } = useFormatters();
   const { total, perHour, pay, profit, tips } = earnings;
   return (
     <Section title={t("insights.earned")}>
@@ -27,7 +27,7 @@ export function EarningsSection({ earnings }: { earnings: OwnerEarnings }) {
         <AppText variant="caption" color="textSecondary">
           {t(profit < 0 ? "insights.earnedWithLoss" : "insights.earnedWithProfit", {
             pay: formatMoney(pay),
-            profit: formatMoney(Math.abs(profit)),
+            profit: formatUnsignedMoney(profit),
             tips: formatMoney(tips),
           })}
         </AppText>

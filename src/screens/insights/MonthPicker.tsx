@@ -31,7 +31,7 @@ export function MonthPicker({ month, onChange }: MonthPickerProps) {
       />
       <Touchable
         label={`${t("jobs.month")}, ${formatMonth(month, "longMonthWithYear")}`}
-        onPress={sheet.open}
+        onPress={sheet.openSheet}
         style={styles.month}
       >
         <AppText variant="small" weight="medium">

@@ -2,17 +2,18 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 import { FittedAmount } from "@/components/FittedAmount";
+import { getProfitTone } from "@/constants/profitTones";
 import { useFormatters } from "@/context/FormatContext";
 import type { LoggedJob } from "@/domain/job";
 import { calculateMarginPercent } from "@/domain/money";
 import { compareWithPlan, isBelowPlan } from "@/domain/variance";
-import { getProfitTone, useProfitText } from "@/hooks/useProfitText";
+import { useProfitText } from "@/hooks/useProfitText";
 
 import { SummaryCard } from "./SummaryCard";
 
 export function LoggedSummary({ job }: { job: LoggedJob }) {
   const { t } = useTranslation();
-  const { formatMoney, formatMargin, formatDecimal } = useFormatters();
+  const { formatMoney, formatUnsignedMoney, formatMargin, formatDecimal } = useFormatters();
   const { describePlanVariance } = useProfitText();
   const comparison = compareWithPlan(job);
   const { profit, revenue } = comparison.actual;
@@ -27,14 +28,14 @@ export function LoggedSummary({ job }: { job: LoggedJob }) {
       headline={
         <>
           <FittedAmount variant="display" color={profit < 0 ? "danger" : "text"}>
-            {formatMoney(Math.abs(profit))}
+            {formatUnsignedMoney(profit)}
           </FittedAmount>
           <AppText color="textSecondary">
             {t(profit < 0 ? "job.lossAfterPay" : "job.profitAfterPay")}
           </AppText>
         </>
       }
-      verdict={{
+      statusText={{
         text: describePlanVariance(comparison),
         color: getProfitTone(profit, isBelowPlan(comparison)),
       }}

@@ -13,11 +13,11 @@ import { useToday } from "@/hooks/useToday";
 type SummaryCardProps = PropsWithChildren<{
   job: Job;
   headline: ReactNode;
-  verdict: { text: string; color: ColorName };
+  statusText: { text: string; color: ColorName };
   details: string[];
 }>;
 
-export function SummaryCard({ job, headline, verdict, details, children }: SummaryCardProps) {
+export function SummaryCard({ job, headline, statusText, details, children }: SummaryCardProps) {
   const { formatDay } = useFormatters();
   const today = useToday();
   return (
@@ -30,8 +30,8 @@ export function SummaryCard({ job, headline, verdict, details, children }: Summa
       </WrapRow>
       <WrapRow layout="baseline">{headline}</WrapRow>
       <AppText variant="small" color="textSecondary">
-        <AppText variant="small" weight="semibold" color={verdict.color}>
-          {verdict.text}
+        <AppText variant="small" weight="semibold" color={statusText.color}>
+          {statusText.text}
         </AppText>
         {details.map((detail) => `\u00a0· ${detail}`).join("")}
       </AppText>

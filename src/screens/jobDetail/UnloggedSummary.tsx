@@ -3,13 +3,13 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { FittedAmount } from "@/components/FittedAmount";
+import { PRICE_LEVEL_TONES } from "@/constants/profitTones";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import type { UnloggedJob } from "@/domain/job";
 import { getPlanInputs, summarizeLabor } from "@/domain/jobFigures";
 import { assessPrice } from "@/domain/priceAssessment";
 import { isWithinDoubleTap } from "@/hooks/useCreateJob";
-import { PRICE_LEVEL_TONES } from "@/hooks/useProfitText";
 import { formatDuration } from "@/lib/duration";
 
 import { SummaryCard } from "./SummaryCard";
@@ -17,7 +17,7 @@ import { useJobStatusActions } from "./useJobStatusActions";
 
 export function UnloggedSummary({ job }: { job: UnloggedJob }) {
   const { t } = useTranslation();
-  const { formatMoney, formatMargin, formatDecimal } = useFormatters();
+  const { formatMoney, formatUnsignedMoney, formatMargin, formatDecimal } = useFormatters();
   const { changeStatus } = useJobStatusActions();
   const { figures, marginPercent, level } = assessPrice(job);
   const { paidHours, workerCount } = summarizeLabor(getPlanInputs(job));
@@ -37,9 +37,9 @@ export function UnloggedSummary({ job }: { job: UnloggedJob }) {
           {formatMoney(job.quotedPrice)}
         </FittedAmount>
       }
-      verdict={{
+      statusText={{
         text: t(figures.profit < 0 ? "job.plannedLoss" : "job.plannedProfit", {
-          amount: formatMoney(Math.abs(figures.profit)),
+          amount: formatUnsignedMoney(figures.profit),
         }),
         color: PRICE_LEVEL_TONES[level],
       }}

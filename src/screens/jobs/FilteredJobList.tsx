@@ -5,6 +5,7 @@ import { JobList } from "@/components/jobs/JobList";
 import { MessageView } from "@/components/MessageView";
 import { MonthSheet } from "@/components/sheet/MonthSheet";
 import type { JobFilters } from "@/domain/job";
+import { useClient } from "@/hooks/queries";
 import { useSheetState } from "@/hooks/useSheetState";
 import { changeFilters, clearFilters } from "@/store/jobFiltersSlice";
 import { useAppDispatch, useAppSelector } from "@/store/store";
@@ -18,7 +19,10 @@ import { JobFilterBar } from "./JobFilterBar";
 export function FilteredJobList() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const filters = useAppSelector((state) => state.jobFilters);
+  const storedFilters = useAppSelector((state) => state.jobFilters);
+  const client = useClient(storedFilters.clientId);
+  // A filter on a client who has since been deleted no longer applies.
+  const filters = { ...storedFilters, clientId: client?.id ?? null };
   const clientSheet = useSheetState();
   const monthSheet = useSheetState();
   const applyFilters = (changes: Partial<JobFilters>) => dispatch(changeFilters(changes));
@@ -33,8 +37,8 @@ export function FilteredJobList() {
             <JobFilterBar
               filters={filters}
               onChange={applyFilters}
-              onPickClient={clientSheet.open}
-              onPickMonth={monthSheet.open}
+              onPickClient={clientSheet.openSheet}
+              onPickMonth={monthSheet.openSheet}
             />
             <FreeUsageMeter />
             <DraftNotice />

@@ -44,5 +44,5 @@ export function FreeUsageMeter() {
 
 const styles = StyleSheet.create({
   row: { columnGap: spacing.md, paddingHorizontal: spacing.xs },
-  bar: { flexGrow: 1, flexBasis: 20 },
+  bar: { flexGrow: 1, flexBasis: 28 },
 });

@@ -19,7 +19,7 @@ type JobFilterBarProps = {
 
 export function JobFilterBar({ filters, onChange, onPickClient, onPickMonth }: JobFilterBarProps) {
   const { t } = useTranslation();
-  const { formatMonth } = useFormatters();
+  const { formatDate, formatMonth } = useFormatters();
   const client = useClient(filters.clientId);
   const { month, isBelowPlanOnly } = filters;
 
@@ -61,7 +61,7 @@ export function JobFilterBar({ filters, onChange, onPickClient, onPickMonth }: J
         />
         {filters.maxDate !== null && (
           <PillButton
-            label={t("jobs.upToToday")}
+            label={t("jobs.upToDate", { date: formatDate(filters.maxDate, "shortDay") })}
             trailingIcon="x"
             isToggle
             isActive

@@ -14,7 +14,7 @@ export function LegalScreen({ route }: ScreenProps<"Legal">) {
     <Screen>
       <RowCard>
         {sections.map(({ heading, text }) => (
-          <View key={heading} focusable style={styles.section}>
+          <View key={heading} style={styles.section}>
             <AppText accessibilityRole="header" weight="semibold">
               {heading}
             </AppText>

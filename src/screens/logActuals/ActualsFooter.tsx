@@ -6,12 +6,13 @@ import { Button } from "@/components/Button";
 import { FittedAmount } from "@/components/FittedAmount";
 import { StatusLine } from "@/components/StatusLine";
 import { WrapRow } from "@/components/WrapRow";
+import { getProfitTone } from "@/constants/profitTones";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import { hasActualHours } from "@/domain/jobValidation";
 import { isBelowPlan, type PlanComparison } from "@/domain/variance";
 import { useJobFieldLabels } from "@/hooks/useJobFieldLabels";
-import { getProfitTone, useProfitText } from "@/hooks/useProfitText";
+import { useProfitText } from "@/hooks/useProfitText";
 
 import type { ActualsSectionProps } from "./sectionProps";
 
@@ -32,19 +33,26 @@ export function ActualsFooter({
   }
 
   const errorText = describeError();
+
+  function renderResult() {
+    if (errorText !== null) {
+      return (
+        <StatusLine
+          tone="danger"
+          message={errorText}
+          refersToField={form.invalidField !== undefined}
+        />
+      );
+    }
+    if (!form.isFieldValid("amountReceived")) {
+      return <StatusLine tone="neutral" message={t("actuals.noAmount")} />;
+    }
+    return <LiveProfit comparison={evaluation.comparison} />;
+  }
+
   return (
     <View style={styles.row}>
-      <View style={styles.result}>
-        {errorText === null ? (
-          <LiveProfit comparison={evaluation.comparison} />
-        ) : (
-          <StatusLine
-            tone="danger"
-            message={errorText}
-            refersToField={form.invalidField !== undefined}
-          />
-        )}
-      </View>
+      <View style={styles.result}>{renderResult()}</View>
       <Button
         label={t("common.save")}
         isDisabled={errorText !== null}
@@ -57,14 +65,14 @@ export function ActualsFooter({
 
 function LiveProfit({ comparison }: { comparison: PlanComparison }) {
   const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
+  const { formatUnsignedMoney } = useFormatters();
   const { describePlanVariance } = useProfitText();
   const { profit } = comparison.actual;
   return (
     <>
       <WrapRow layout="baseline">
         <FittedAmount variant="figure" color={profit < 0 ? "danger" : "text"} isHalfWidth>
-          {formatMoney(Math.abs(profit))}
+          {formatUnsignedMoney(profit)}
         </FittedAmount>
         <AppText variant="small" color="textSecondary">
           {t(profit < 0 ? "profit.loss" : "profit.profit")}

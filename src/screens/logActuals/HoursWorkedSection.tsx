@@ -27,12 +27,13 @@ export function HoursWorkedSection({ form, evaluation, job }: ActualsSectionProp
     if (form.errors[field]) return { text: t("actuals.plan", { plan }) };
 
     const sign = compareDecimals(actualHours, planHours);
-    if (sign === 0)
+    if (sign === 0) {
       return {
         text: isPositive(planHours)
           ? t("actuals.durationAsPlanned", { plan })
           : t("actuals.asPlanned"),
       };
+    }
     return {
       text: t("actuals.durationAndPlan", { actual: formatDuration(actualHours), plan }),
       color: sign > 0 ? "warning" : "success",

@@ -17,8 +17,9 @@ export function CostsSection({ form, evaluation }: EditorSectionProps) {
   const { quote, subtotals } = evaluation;
   function getTravelCaption(): FieldCaption | undefined {
     if (!subtotals || !isPositive(quote.planDistance)) return undefined;
-    if (!isPositive(quote.mileageRate))
+    if (!isPositive(quote.mileageRate)) {
       return { text: t("editor.noMileageRate"), color: "warning" };
+    }
     return { text: t("editor.travelCost", { amount: formatMoney(subtotals.travel) }) };
   }
 

@@ -5,7 +5,6 @@ import type { ClientQuote } from "@/db/jobRepository";
 import { useCreateJob } from "@/hooks/useCreateJob";
 import { useQuoteDraft } from "@/hooks/useQuoteDraft";
 import { useSuccessFeedback } from "@/hooks/useSuccessFeedback";
-import { clearFilters } from "@/store/jobFiltersSlice";
 import { clearDraft } from "@/store/quoteDraftSlice";
 import { useAppDispatch } from "@/store/store";
 import type { ScreenProps } from "@/types/navigation";
@@ -19,7 +18,7 @@ export function NewQuoteScreen({ navigation, route }: ScreenProps<"NewQuote">) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const draft = useQuoteDraft();
-  const createJob = useCreateJob();
+  const saveNewJob = useCreateJob();
   const reportSuccess = useSuccessFeedback();
 
   useLayoutEffect(() => {
@@ -27,11 +26,9 @@ export function NewQuoteScreen({ navigation, route }: ScreenProps<"NewQuote">) {
   }, [navigation]);
 
   function saveQuote(clientQuote: ClientQuote): void {
-    const result = createJob(clientQuote);
+    const result = saveNewJob(clientQuote);
     if (result.ok) {
       dispatch(clearDraft());
-      // An active filter could hide the new job from Jobs.
-      dispatch(clearFilters());
       navigation.replace("JobDetail", { jobId: result.value.id });
       reportSuccess(t("editor.saved"));
     } else if (result.error === "limitReached") {

@@ -9,13 +9,13 @@ import { Columns } from "@/components/Columns";
 import { Notice } from "@/components/Notice";
 import { Section } from "@/components/Section";
 import { WrapRow } from "@/components/WrapRow";
+import { PRICE_LEVEL_TONES } from "@/constants/profitTones";
 import { brandColors, categoryColors, radii, spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import { getOwner } from "@/domain/business";
 import type { QuoteEvaluation } from "@/domain/forms/quoteForm";
 import { calculatePlannedEarnings } from "@/domain/priceAssessment";
 import { useBusiness } from "@/hooks/queries";
-import { PRICE_LEVEL_TONES } from "@/hooks/useProfitText";
 
 const CATEGORIES = [
   "labor",

@@ -17,7 +17,7 @@ type PricePanelProps = { evaluation: QuoteEvaluation; onSelectPrice: (price: Min
 
 export function PricePanel({ evaluation, onSelectPrice }: PricePanelProps) {
   const { t } = useTranslation();
-  const { formatMoney, formatDecimal } = useFormatters();
+  const { formatOptionalMoney, formatDecimal } = useFormatters();
   const { assessment, subtotals, quote, errors } = evaluation;
   const targetPercent = errors.targetMarginPercent ? "–" : formatDecimal(quote.targetMarginPercent);
 
@@ -29,7 +29,7 @@ export function PricePanel({ evaluation, onSelectPrice }: PricePanelProps) {
             {t("editor.totalCost")}
           </AppText>
           <AppText variant="small" weight="semibold" color="onPrimary">
-            {assessment ? formatMoney(assessment.figures.totalCost) : "–"}
+            {formatOptionalMoney(assessment?.figures.totalCost)}
           </AppText>
         </WrapRow>
         {subtotals?.nonLabor === 0 && (
@@ -67,14 +67,14 @@ type PriceOptionProps = {
 };
 
 function PriceOption({ title, price, buttonLabel, onSelect, isRecommended }: PriceOptionProps) {
-  const { formatMoney } = useFormatters();
+  const { formatOptionalMoney } = useFormatters();
   return (
     <View style={styles.option}>
       <AppText variant="caption" color="onPrimaryMuted" style={styles.title}>
         {title}
       </AppText>
       <FittedAmount variant="figure" color="onPrimary" isHalfWidth>
-        {price === undefined ? "–" : formatMoney(price)}
+        {formatOptionalMoney(price)}
       </FittedAmount>
       <Button
         size="small"

@@ -52,7 +52,7 @@ export function QuoteEditor({
   const { t } = useTranslation();
   const business = useBusiness();
   const { fieldFormat } = useFormatters();
-  const { canPinContent } = useLayout();
+  const { hasTallViewport } = useLayout();
   const evaluation = evaluateQuoteForm(formValues.values, business, snapshots, fieldFormat);
   const form = useFormController(formValues, evaluation.errors);
   const { date, status, isCash } = form.values;
@@ -78,7 +78,7 @@ export function QuoteEditor({
   const pricePanel = <PricePanel evaluation={evaluation} onSelectPrice={selectPrice} />;
   return (
     <Screen
-      pinnedContent={canPinContent && pricePanel}
+      pinnedContent={hasTallViewport && pricePanel}
       footer={
         <PriceFooter
           form={form}
@@ -88,7 +88,7 @@ export function QuoteEditor({
         />
       }
     >
-      {!canPinContent && pricePanel}
+      {!hasTallViewport && pricePanel}
       {notice}
       {!isCalculator && (
         <ClientCard

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { PRICE_LEVEL_TONES } from "@/constants/profitTones";
 import type { Tone } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
 import type { MinorUnits } from "@/domain/money";
@@ -7,7 +8,7 @@ import { roundUpPrice } from "@/domain/pricing";
 import { useFieldErrorText } from "@/hooks/useFieldErrorText";
 import { useJobFieldLabels } from "@/hooks/useJobFieldLabels";
 import { useLayout } from "@/hooks/useLayout";
-import { PRICE_LEVEL_TONES, useProfitText } from "@/hooks/useProfitText";
+import { useProfitText } from "@/hooks/useProfitText";
 
 import type { EditorSectionProps } from "./editorProps";
 
@@ -24,7 +25,7 @@ export function usePriceStatus({ form, evaluation }: EditorSectionProps): PriceS
   const { formatMargin, formatPrice, fieldFormat } = useFormatters();
   const { getFieldLabel } = useJobFieldLabels();
   const { describeProfit } = useProfitText();
-  const { canPinContent } = useLayout();
+  const { hasTallViewport } = useLayout();
   const { quote, assessment, planError } = evaluation;
   const isPriceMissing = evaluation.errors.price?.code === "required";
   const priceErrorText = useFieldErrorText(
@@ -44,7 +45,7 @@ export function usePriceStatus({ form, evaluation }: EditorSectionProps): PriceS
 
   if (isPriceMissing) {
     const tone = form.errors.price ? "danger" : "neutral";
-    if (canPinContent) return { tone, message: t("editor.choosePrice") };
+    if (hasTallViewport) return { tone, message: t("editor.choosePrice") };
     // The price panel can be scrolled out of view, so the footer repeats the target.
     return {
       tone,

@@ -31,7 +31,7 @@ export function RestoreConfirmation(request: RestoreRequest) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const database = useDatabase();
-  const { canPinContent } = useLayout();
+  const { hasTallViewport } = useLayout();
   const dispatch = useAppDispatch();
   const runWrite = useDatabaseWrite();
   const reportSuccess = useSuccessFeedback();
@@ -74,7 +74,7 @@ export function RestoreConfirmation(request: RestoreRequest) {
             onPress={restore.runAction}
           />
           {/* On a short screen the warning needs the room, and the header's Back cancels. */}
-          {canPinContent && (
+          {hasTallViewport && (
             <Button
               label={t("common.cancel")}
               variant="tinted"

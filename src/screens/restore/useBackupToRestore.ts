@@ -5,7 +5,7 @@ import { useServices } from "@/context/ServicesContext";
 import { getUndoSnapshot } from "@/db/undoSnapshotRepository";
 import { parseBackupFile, type BackupError } from "@/documents/parseBackupFile";
 import { MAX_BACKUP_BYTES, type BackupFile } from "@/domain/backup";
-import { waitForPaint } from "@/hooks/useAsyncAction";
+import { waitForPaint } from "@/hooks/waitForPaint";
 import type { Result } from "@/lib/result";
 import type { DocumentPicker, PickedDocument } from "@/services/services";
 import type { StackParamList } from "@/types/navigation";

@@ -30,7 +30,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<"Upgrade">) {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const isFocused = useIsFocused();
-  const { isLargeText, canPinContent } = useLayout();
+  const { isLargeText, hasTallViewport } = useLayout();
   const reportSuccess = useSuccessFeedback();
   const keptNickname = route.params?.keptNickname;
   const limit = FREE_MONTHLY_JOB_LIMIT;
@@ -67,7 +67,7 @@ export function UpgradeScreen({ navigation, route }: ScreenProps<"Upgrade">) {
       }
     >
       <View style={styles.heading}>
-        {canPinContent && <Logo size={68} />}
+        {hasTallViewport && <Logo size={68} />}
         <AppText accessibilityRole="header" variant="title" align="center">
           {t("plan.pro")}
         </AppText>

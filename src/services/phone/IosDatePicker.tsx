@@ -3,7 +3,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, StyleSheet, Text, useColorScheme, View } from "react-native";
 
-import { darkColors, lightColors, radii, sizes, spacing, typography } from "@/constants/theme";
+import {
+  darkColors,
+  lightColors,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  typography,
+} from "@/constants/theme";
 import { getCalendarDate, getLocalNoon } from "@/lib/calendar";
 
 import type { DatePickerProps } from "../services";
@@ -39,7 +47,7 @@ export function IosDatePicker({ value, onChange, renderTrigger }: DatePickerProp
               style={({ pressed }) => [styles.doneButton, pressed && styles.pressed]}
             >
               <Text
-                maxFontSizeMultiplier={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={[typography.heading, { color: colors.accent }]}
               >
                 {t("common.done")}

@@ -10,7 +10,7 @@ import type { PdfPrinter } from "../services";
 const PRINT_TIMEOUT_MS = 20_000;
 
 /** iOS takes margins as an option and Android as CSS. Passing both could apply them twice. */
-function getMarginOptions(html: string): FilePrintOptions {
+function buildPrintOptions(html: string): FilePrintOptions {
   if (Platform.OS !== "ios") return { html: addPageRule(html) };
   const margin = PAGE_MARGIN_POINTS;
   return { html, margins: { top: margin, right: margin, bottom: margin, left: margin } };
@@ -20,7 +20,7 @@ export const pdfPrinter: PdfPrinter = {
   async printHtml(html, paperSize) {
     const { uri, base64 } = await rejectAfterTimeout(
       printToFileAsync({
-        ...getMarginOptions(html),
+        ...buildPrintOptions(html),
         ...PAPER_POINTS[paperSize],
         base64: true,
         textZoom: 100,
