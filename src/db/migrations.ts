@@ -125,6 +125,14 @@ const INITIAL_SCHEMA = `
   ) STRICT;
 `;
 
+// A 16 MB page cache holds the id indexes of 20,000 jobs, which export and restore read at random.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA cache_size = -16000;
+`;
+
 /** Append only: PRAGMA user_version is the number of entries that a database has run. */
 const MIGRATIONS = [INITIAL_SCHEMA];
 
@@ -135,9 +143,7 @@ export function migrateDatabase(database: Database): Result<Database, "newerVers
   if (version > MIGRATIONS.length) return { ok: false, error: "newerVersion" };
 
   // These pragmas have no effect inside a transaction.
-  database.execSync(
-    "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON",
-  );
+  database.execSync(CONNECTION_PRAGMAS);
   if (version < MIGRATIONS.length) {
     runTransaction(database, () => {
       for (const migration of MIGRATIONS.slice(version)) database.execSync(migration);

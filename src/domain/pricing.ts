@@ -2,10 +2,10 @@ import { Big } from "big.js";
 
 import { sumAmounts, type MinorUnits } from "./money";
 import {
-  divideRoundingHalfUp,
   divideRoundingUp,
   isPositive,
   multiplyRoundingHalfUp,
+  shiftDecimalPoint,
   sumDecimals,
   type DecimalString,
 } from "../lib/decimal";
@@ -105,7 +105,8 @@ export function canCoverCosts(
 /** Returns the fee on price, rounded half up. A price of 0 involves no payment, so has no fee. */
 export function calculateFee(price: MinorUnits, feeTerms: FeeTerms): MinorUnits {
   if (price === 0) return 0;
-  return divideRoundingHalfUp(Big(price).times(feeTerms.feePercent), 100) + feeTerms.fixedFee;
+  const feeFraction = shiftDecimalPoint(feeTerms.feePercent, -2);
+  return multiplyRoundingHalfUp(price, feeFraction) + feeTerms.fixedFee;
 }
 
 export function calculateProfit(

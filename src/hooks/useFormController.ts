@@ -40,7 +40,7 @@ export function useFormController<Values, Field extends string>(
   const invalidTextErrors = omitRequiredErrors(allErrors);
   const errors = failedAttempt ? allErrors : invalidTextErrors;
 
-  // Fields are memoized components. Stable callbacks let a keystroke re-render only its own field.
+  // Stable callbacks let a memoized section skip the render after a keystroke in another one.
   const getCallbacks = useMemo(
     () =>
       memoizeByKey((field: Field) => ({

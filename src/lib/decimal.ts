@@ -34,13 +34,13 @@ export function divideDecimals(
   divisor: BigSource,
   fractionDigits: number,
 ): DecimalString {
-  const scaledQuotient = divideRoundingHalfUp(shiftDecimalPoint(dividend, fractionDigits), divisor);
+  const scaledQuotient = divideRoundingHalfUp(Big(dividend).times(10 ** fractionDigits), divisor);
   return shiftDecimalPoint(scaledQuotient, -fractionDigits);
 }
 
 /** Returns value * 10^exponent. */
-export function shiftDecimalPoint(value: BigSource, exponent: number): DecimalString {
-  return Big(value).times(`1e${exponent}`).toFixed();
+export function shiftDecimalPoint(value: DecimalString | number, exponent: number): DecimalString {
+  return Big(`${value}e${exponent}`).toFixed();
 }
 
 /** Removes leading and trailing zeros. */

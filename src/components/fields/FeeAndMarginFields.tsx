@@ -7,24 +7,20 @@ import { Columns } from "../Columns";
 import { MoneyField } from "./MoneyField";
 import { NumberField } from "./NumberField";
 
-type FeeAndMarginFieldsProps = {
-  bindField: (field: "feePercent" | "fixedFee" | "targetMarginPercent") => FieldBinding;
-  hidesFees?: boolean;
-};
+export type FeeAndMarginBindings = Record<"feePercent" | "fixedFee" | "targetMargin", FieldBinding>;
 
-export function FeeAndMarginFields({ bindField, hidesFees }: FeeAndMarginFieldsProps) {
+export function FeeAndMarginFields({
+  feePercent,
+  fixedFee,
+  targetMargin,
+  hidesFees,
+}: FeeAndMarginBindings & { hidesFees?: boolean }) {
   const { t } = useTranslation();
   return (
     <Columns minColumnWidth={96} gap={spacing.sm}>
-      {!hidesFees && (
-        <NumberField {...bindField("feePercent")} label={t("field.feePercent")} unit="%" />
-      )}
-      {!hidesFees && <MoneyField {...bindField("fixedFee")} label={t("field.fixedFee")} />}
-      <NumberField
-        {...bindField("targetMarginPercent")}
-        label={t("field.targetMarginPercent")}
-        unit="%"
-      />
+      {!hidesFees && <NumberField {...feePercent} label={t("field.feePercent")} unit="%" />}
+      {!hidesFees && <MoneyField {...fixedFee} label={t("field.fixedFee")} />}
+      <NumberField {...targetMargin} label={t("field.targetMarginPercent")} unit="%" />
     </Columns>
   );
 }

@@ -1,5 +1,3 @@
-import { memo } from "react";
-
 import { useFormatters } from "@/context/FormatContext";
 import { formatRequiredAmountField } from "@/domain/forms/fieldText";
 
@@ -7,7 +5,7 @@ import { AppText } from "../AppText";
 import { NumberField } from "./NumberField";
 import type { TextFieldProps } from "./TextField";
 
-export const MoneyField = memo(function MoneyField(props: TextFieldProps) {
+export function MoneyField(props: TextFieldProps) {
   const { currencySymbol, fieldFormat } = useFormatters();
   return (
     <NumberField
@@ -25,4 +23,4 @@ export const MoneyField = memo(function MoneyField(props: TextFieldProps) {
       {...props}
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { useFieldErrorText } from "@/hooks/useFieldErrorText";
 import type { FieldBinding } from "@/hooks/useFormController";
@@ -14,7 +14,7 @@ export type TextFieldProps = FieldBinding &
     isNumeric?: boolean;
   };
 
-export const TextField = memo(function TextField({
+export function TextField({
   labelAction,
   caption,
   error,
@@ -36,4 +36,4 @@ export const TextField = memo(function TextField({
       />
     </FieldFrame>
   );
-});
+}

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -14,21 +13,21 @@ import { AppText } from "../AppText";
 import type { FieldCaption } from "../fields/FieldFrame";
 import { NumberInputBox } from "../fields/NumberInputBox";
 import { IconButton } from "../IconButton";
+import { memoByValue } from "../memoByValue";
 
 const INPUT_WIDTH = 76;
 
-type HoursRowProps = FieldBinding &
-  FieldCaption & {
-    title: string;
-    inputLabel: string;
-    autoFocus?: boolean;
-  };
+type HoursRowProps = FieldBinding & {
+  caption: FieldCaption;
+  title: string;
+  inputLabel: string;
+  autoFocus?: boolean;
+};
 
-export const HoursRow = memo(function HoursRow({
+export const HoursRow = memoByValue(function HoursRow({
   title,
   inputLabel,
-  text,
-  color = "textSecondary",
+  caption,
   error,
   ...inputProps
 }: HoursRowProps) {
@@ -48,8 +47,8 @@ export const HoursRow = memo(function HoursRow({
       <View style={isCompact ? styles.stackedControls : styles.inlineControls}>
         <View style={!isCompact && styles.inlineText}>
           <AppText weight="semibold">{title}</AppText>
-          <AppText variant="caption" color={color}>
-            {text}
+          <AppText variant="caption" color={caption.color ?? "textSecondary"}>
+            {caption.text}
           </AppText>
         </View>
         <View style={styles.stepper}>

@@ -60,7 +60,7 @@ export function LaborCard({
           {...form.bindInput(`hours.${workerId}`)}
           title={getWorkerName(workerId)}
           inputLabel={getHoursLabel(workerId)}
-          {...getWorkerCaption(workerId)}
+          caption={getWorkerCaption(workerId)}
           value={hours}
           onChangeText={(text) => setHours(workerId, text)}
           autoFocus={focusesFirstRow && index === 0 && hours === ""}
@@ -70,7 +70,7 @@ export function LaborCard({
         {...form.bindField("driveHours")}
         title={t("labor.drive")}
         inputLabel={t("field.driveHours")}
-        {...driveCaption}
+        caption={driveCaption}
       />
       <WrapRow>
         {laborLines.length < MAX_WORKERS_PER_JOB && (

@@ -1,17 +1,13 @@
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SegmentedPicker } from "../SegmentedPicker";
 
-type PaymentMethodPickerProps = {
+export type PaymentMethodPickerProps = {
   isCash: boolean;
   onChange: (changes: { isCash: boolean }) => void;
 };
 
-export const PaymentMethodPicker = memo(function PaymentMethodPicker({
-  isCash,
-  onChange,
-}: PaymentMethodPickerProps) {
+export function PaymentMethodPicker({ isCash, onChange }: PaymentMethodPickerProps) {
   const { t } = useTranslation();
   return (
     <SegmentedPicker
@@ -24,4 +20,4 @@ export const PaymentMethodPicker = memo(function PaymentMethodPicker({
       onChange={(value) => onChange({ isCash: value })}
     />
   );
-});
+}

@@ -19,7 +19,7 @@ export function formatAmountField(amount: MinorUnits, format: FieldFormat): stri
 
 /** Spells out 0, because an empty required field is a missing value. */
 export function formatRequiredAmountField(amount: MinorUnits, format: FieldFormat): string {
-  const majorUnits = Big(shiftDecimalPoint(amount, -format.currencyDigits));
+  const majorUnits = Big(`${amount}e-${format.currencyDigits}`);
   return majorUnits.toFixed(format.currencyDigits).replace(".", format.decimalSeparator);
 }
 

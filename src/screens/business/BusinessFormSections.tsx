@@ -46,7 +46,11 @@ export function BusinessFormSections({ form, focusesBusinessName }: BusinessForm
       <TravelSection form={form} />
       <Section title={t("editor.feesAndMargin")}>
         <Card>
-          <FeeAndMarginFields bindField={form.bindField} />
+          <FeeAndMarginFields
+            feePercent={form.bindField("feePercent")}
+            fixedFee={form.bindField("fixedFee")}
+            targetMargin={form.bindField("targetMarginPercent")}
+          />
           <AppText variant="caption" color="textSecondary">
             {t("business.feesAndMarginHelp")}
           </AppText>

@@ -1,14 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/Card";
-import { Columns } from "@/components/Columns";
 import type { FieldCaption } from "@/components/fields/FieldFrame";
-import { MoneyField } from "@/components/fields/MoneyField";
-import { NumberField } from "@/components/fields/NumberField";
 import { Section } from "@/components/Section";
 import { useFormatters } from "@/context/FormatContext";
 import { isPositive } from "@/lib/decimal";
 
+import { CostsCard } from "./CostsCard";
 import type { EditorSectionProps } from "./editorProps";
 
 export function CostsSection({ form, evaluation }: EditorSectionProps) {
@@ -28,23 +25,15 @@ export function CostsSection({ form, evaluation }: EditorSectionProps) {
       title={t("editor.costs")}
       detail={subtotals ? formatMoney(subtotals.nonLabor) : undefined}
     >
-      <Card>
-        <Columns>
-          <MoneyField {...form.bindField("supplies")} label={t("field.supplies")} />
-          <NumberField
-            {...form.bindField("distance")}
-            // A typed distance keeps its unit, even when the default unit is changed afterwards.
-            onChangeText={(distance) =>
-              form.changeValues({ distance, mileage: form.values.mileage })
-            }
-            label={t(`distanceUnit.${quote.distanceUnit}`)}
-            placeholder={t("editor.roundTrip")}
-            caption={getTravelCaption()}
-          />
-          <MoneyField {...form.bindField("overhead")} label={t("field.overhead")} />
-          <MoneyField {...form.bindField("otherCosts")} label={t("field.otherCosts")} />
-        </Columns>
-      </Card>
+      <CostsCard
+        supplies={form.bindField("supplies")}
+        distance={form.bindField("distance")}
+        overhead={form.bindField("overhead")}
+        otherCosts={form.bindField("otherCosts")}
+        mileage={form.values.mileage}
+        travelCaption={getTravelCaption()}
+        onDistanceChange={form.changeValues}
+      />
     </Section>
   );
 }

@@ -3,13 +3,15 @@ import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { TextField } from "@/components/fields/TextField";
+import { memoByValue } from "@/components/memoByValue";
 import { Section } from "@/components/Section";
 import { spacing } from "@/constants/theme";
 import { NOTE_FIELDS } from "@/domain/job";
+import type { FieldBinding } from "@/hooks/useFormController";
 
-import type { QuoteFormController } from "./editorProps";
+type NoteBindings = Record<"notes" | "privateNotes", FieldBinding>;
 
-export function NotesSection({ form }: { form: QuoteFormController }) {
+export const NotesSection = memoByValue(function NotesSection(bindings: NoteBindings) {
   const { t } = useTranslation();
   return (
     <Section title={t("editor.notes")}>
@@ -17,7 +19,7 @@ export function NotesSection({ form }: { form: QuoteFormController }) {
         {NOTE_FIELDS.map((field) => (
           <TextField
             key={field}
-            {...form.bindField(field)}
+            {...bindings[field]}
             label={t(`field.${field}`)}
             placeholder={t(`editor.notePlaceholder.${field}`)}
             multiline
@@ -28,7 +30,7 @@ export function NotesSection({ form }: { form: QuoteFormController }) {
       </Card>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: { minHeight: 76, paddingTop: spacing.md, paddingBottom: spacing.md },

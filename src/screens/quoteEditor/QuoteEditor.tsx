@@ -1,11 +1,6 @@
 import { useEffect, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/Card";
-import { FeeAndMarginFields } from "@/components/fields/FeeAndMarginFields";
-import { PaymentMethodPicker } from "@/components/jobForm/PaymentMethodPicker";
 import { Screen } from "@/components/Screen";
-import { Section } from "@/components/Section";
 import { useFormatters } from "@/context/FormatContext";
 import type { ClientQuote } from "@/db/jobRepository";
 import { formatRequiredAmountField } from "@/domain/forms/fieldText";
@@ -21,6 +16,7 @@ import { useLayout } from "@/hooks/useLayout";
 
 import { ClientCard } from "./ClientCard";
 import { CostsSection } from "./CostsSection";
+import { FeesSection } from "./FeesSection";
 import { LaborSection } from "./LaborSection";
 import { NotesSection } from "./NotesSection";
 import { PriceBreakdown } from "./PriceBreakdown";
@@ -49,7 +45,6 @@ export function QuoteEditor({
   loggedJob,
   notice,
 }: QuoteEditorProps) {
-  const { t } = useTranslation();
   const business = useBusiness();
   const { fieldFormat } = useFormatters();
   const { hasTallViewport } = useLayout();
@@ -105,14 +100,20 @@ export function QuoteEditor({
         focusesHours={isCalculator}
       />
       <CostsSection form={form} evaluation={evaluation} />
-      <Section title={t("editor.feesAndMargin")}>
-        <Card>
-          <PaymentMethodPicker isCash={isCash} onChange={form.changeValues} />
-          <FeeAndMarginFields bindField={form.bindField} hidesFees={isCash} />
-        </Card>
-      </Section>
+      <FeesSection
+        isCash={isCash}
+        onChange={form.changeValues}
+        feePercent={form.bindField("feePercent")}
+        fixedFee={form.bindField("fixedFee")}
+        targetMargin={form.bindField("targetMarginPercent")}
+      />
       <PriceBreakdown evaluation={evaluation} />
-      {!isCalculator && <NotesSection form={form} />}
+      {!isCalculator && (
+        <NotesSection
+          notes={form.bindField("notes")}
+          privateNotes={form.bindField("privateNotes")}
+        />
+      )}
     </Screen>
   );
 }
