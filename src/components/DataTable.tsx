@@ -63,7 +63,8 @@ export function DataTable({ columnTitles, rows }: DataTableProps) {
 }
 
 function describeRow({ label, cells }: TableRow, columnTitles: string[]): string {
-  return `${label}: ${cells.map((cell, index) => `${columnTitles[index]} ${cell.text}`).join(", ")}`;
+  const cellTexts = cells.map((cell, index) => `${columnTitles[index]} ${cell.text}`);
+  return `${label}: ${cellTexts.join(", ")}`;
 }
 
 function InlineRow({ row, columnWidths }: { row: TableRow; columnWidths: number[] }) {

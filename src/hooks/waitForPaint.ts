@@ -1,4 +1,4 @@
-/** Resolves once the pending render is on screen: the first frame commits it, the second follows. */
+/** Resolves after two animation frames, by which time the pending render is on screen. */
 export function waitForPaint(): Promise<void> {
   return new Promise((resolve) =>
     requestAnimationFrame(() => requestAnimationFrame(() => resolve())),

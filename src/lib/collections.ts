@@ -13,7 +13,7 @@ export function groupByKey<Item>(
   return groups;
 }
 
-/** Returns whether applying changes to original would alter it. Values must be JSON-serializable. */
+/** Returns whether changes would alter original. Values must be JSON-serializable. */
 export function hasEffectiveChanges<Values extends object>(
   original: Values,
   changes: Partial<Values>,

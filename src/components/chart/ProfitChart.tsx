@@ -40,6 +40,8 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
   const widestValueEm = Math.max(...valueLabels.map((text) => estimateAmountWidth(text, 1)));
   const valueFontSize = Math.min(MAX_VALUE_FONT_SIZE, columnWidth / widestValueEm);
 
+  const summary = bars.map((bar) => `${bar.label} ${formatMoney(bar.profit)}`).join(", ");
+
   function getBarColor({ profit, isBelowPlan }: ProfitBar): string {
     if (profit < 0) return colors.chartLoss;
     return isBelowPlan ? colors.chartWarning : colors.primary;
@@ -50,7 +52,7 @@ export function ProfitChart({ title, bars }: { title: string; bars: ProfitBar[] 
       style={[styles.chart, { width: cardContentWidth }]}
       accessible
       role="img"
-      aria-label={`${title}: ${bars.map((bar) => `${bar.label} ${formatMoney(bar.profit)}`).join(", ")}`}
+      aria-label={`${title}: ${summary}`}
     >
       <View style={styles.plot}>
         <View style={{ marginLeft: gap / 2 }}>

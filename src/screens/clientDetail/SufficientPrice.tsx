@@ -12,7 +12,7 @@ import { compareWithPlan, listBelowPlanReasons } from "@/domain/variance";
 
 type SufficientPriceProps = { price: MinorUnits; underpricedJobs: LoggedJob[] };
 
-/** For a flagged client whose regular price needs no increase: points to the jobs behind the flag. */
+/** Points to the jobs that flagged a client whose regular price needs no increase. */
 export function SufficientPrice({ price, underpricedJobs }: SufficientPriceProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import type { QuoteEvaluation, QuoteField, QuoteForm } from "@/domain/forms/quoteForm";
 import type { FormController } from "@/hooks/useFormController";
 
-export type QuoteFormController = FormController<QuoteForm, QuoteField>;
-
-export type EditorSectionProps = { form: QuoteFormController; evaluation: QuoteEvaluation };
+export type EditorSectionProps = {
+  form: FormController<QuoteForm, QuoteField>;
+  evaluation: QuoteEvaluation;
+};
