@@ -14,7 +14,7 @@ import { NEWEST_FIRST, selectJobs } from "./jobRows";
 // Equivalent to status = 'logged', and answered by the jobsByClient index alone.
 const IS_LOGGED = "jobs.actualProfit IS NOT NULL";
 
-type NewerQuote = Pick<Job, "id" | "date" | "quotedPrice">;
+type NewerQuote = Pick<Job, "date" | "quotedPrice">;
 
 export type ClientDetail = {
   summary: ClientSummary;
@@ -74,7 +74,7 @@ function getVisitHistory(database: Database, clientId: string): VisitHistory {
 function findNewerQuote(database: Database, latestLoggedJob: Job): NewerQuote | null {
   const { clientId, date, createdAt, id } = latestLoggedJob;
   return database.getFirstSync<NewerQuote>(
-    `SELECT id, date, quotedPrice FROM jobs WHERE clientId = ? AND (date, createdAt, id) > (?, ?, ?)
+    `SELECT date, quotedPrice FROM jobs WHERE clientId = ? AND (date, createdAt, id) > (?, ?, ?)
      ORDER BY quotedPrice DESC, date LIMIT 1`,
     [clientId, date, createdAt, id],
   );

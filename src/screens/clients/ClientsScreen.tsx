@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { SearchField } from "@/components/fields/SearchField";
 import { GroupedList } from "@/components/GroupedList";
 import { MessageView } from "@/components/MessageView";
+import { NoMatchesView } from "@/components/NoMatchesView";
 import { Screen } from "@/components/Screen";
 import { TabTitle } from "@/components/TabTitle";
 import { listClientSummaries } from "@/db/clientQueries";
@@ -70,18 +71,12 @@ export function ClientsScreen() {
           />
         }
         emptyView={
-          <MessageView
-            subject="search"
+          <NoMatchesView
             title={t("clients.noMatchesTitle")}
             message={t("clients.noMatchesMessage")}
-          >
-            <Button
-              label={t("clients.showAll")}
-              variant="tinted"
-              size="small"
-              onPress={() => setSearchText("")}
-            />
-          </MessageView>
+            clearLabel={t("clients.showAll")}
+            onClear={() => setSearchText("")}
+          />
         }
       />
     </Screen>

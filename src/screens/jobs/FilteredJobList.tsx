@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/Button";
 import { JobList } from "@/components/jobs/JobList";
-import { MessageView } from "@/components/MessageView";
+import { NoMatchesView } from "@/components/NoMatchesView";
 import { MonthSheet } from "@/components/sheet/MonthSheet";
 import type { JobFilters } from "@/domain/job";
 import { useClient } from "@/hooks/queries";
@@ -36,6 +35,7 @@ export function FilteredJobList() {
           <>
             <JobFilterBar
               filters={filters}
+              client={client}
               onChange={applyFilters}
               onPickClient={clientSheet.openSheet}
               onPickMonth={monthSheet.openSheet}
@@ -46,18 +46,12 @@ export function FilteredJobList() {
           </>
         }
         emptyView={
-          <MessageView
-            subject="search"
+          <NoMatchesView
             title={t("jobs.noMatchesTitle")}
             message={t("jobs.noMatchesMessage")}
-          >
-            <Button
-              label={t("jobs.clearFilters")}
-              variant="tinted"
-              size="small"
-              onPress={() => dispatch(clearFilters())}
-            />
-          </MessageView>
+            clearLabel={t("jobs.clearFilters")}
+            onClear={() => dispatch(clearFilters())}
+          />
         }
       />
       {/* The sheets hold virtualized lists, so they stay outside the header of another. */}

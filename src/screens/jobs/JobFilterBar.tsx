@@ -7,20 +7,27 @@ import { SegmentedPicker } from "@/components/SegmentedPicker";
 import { WrapRow } from "@/components/WrapRow";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/context/FormatContext";
+import type { Client } from "@/domain/clients";
 import { JOB_STATUSES, type JobFilters } from "@/domain/job";
-import { useClient } from "@/hooks/queries";
 
 type JobFilterBarProps = {
   filters: JobFilters;
+  /** The client that filters.clientId selects. */
+  client: Client | null;
   onChange: (changes: Partial<JobFilters>) => void;
   onPickClient: () => void;
   onPickMonth: () => void;
 };
 
-export function JobFilterBar({ filters, onChange, onPickClient, onPickMonth }: JobFilterBarProps) {
+export function JobFilterBar({
+  filters,
+  client,
+  onChange,
+  onPickClient,
+  onPickMonth,
+}: JobFilterBarProps) {
   const { t } = useTranslation();
   const { formatDate, formatMonth } = useFormatters();
-  const client = useClient(filters.clientId);
   const { month, isBelowPlanOnly } = filters;
 
   return (

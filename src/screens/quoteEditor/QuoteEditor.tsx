@@ -5,7 +5,7 @@ import { useFormatters } from "@/context/FormatContext";
 import type { ClientQuote } from "@/db/jobRepository";
 import { formatRequiredAmountField } from "@/domain/forms/fieldText";
 import { evaluateQuoteForm, type QuoteForm } from "@/domain/forms/quoteForm";
-import type { LoggedJob } from "@/domain/job";
+import { NOTE_FIELDS, type LoggedJob } from "@/domain/job";
 import type { MinorUnits } from "@/domain/money";
 import type { RateSnapshots } from "@/domain/rates";
 import { playTapHaptic } from "@/hooks/haptics";
@@ -23,7 +23,7 @@ import { PriceBreakdown } from "./PriceBreakdown";
 import { PriceFooter } from "./PriceFooter";
 import { PricePanel } from "./PricePanel";
 
-const HIDDEN_IN_CALCULATOR = ["nickname", "notes", "privateNotes"];
+const HIDDEN_IN_CALCULATOR = ["nickname", ...NOTE_FIELDS];
 
 type QuoteEditorProps = {
   formValues: FormValues<QuoteForm>;
