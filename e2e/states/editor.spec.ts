@@ -27,9 +27,20 @@ test("new quote", async ({ app, captureState }) => {
   await app.scrollToHeading("category.labor");
   await captureState("editor-several-workers-below-target");
 
+  await app.press("crew.remove");
+  await app.expectText("labor.removeTitle");
+  await captureState("editor-remove-worker");
+  await app.press("common.close");
+  await app.getControl("heading", "labor.removeTitle").waitFor({ state: "detached" });
+
   await app.fillField("labor.yourHours", "2:30");
   await app.fillField("field.supplies", "-4");
   await captureState("editor-invalid-fields");
+
+  await app.goBack();
+  await app.press("editor.calculator");
+  await app.getControl("button", "draft.startBlank").scrollIntoViewIfNeeded();
+  await captureState("editor-calculator-with-named-draft");
 });
 
 test("calculator", async ({ app, captureState }) => {

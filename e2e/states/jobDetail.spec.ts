@@ -76,6 +76,10 @@ test("log actuals", async ({ app, page, captureState }) => {
   await app.pressRow("Weekend crew");
   await captureState("actuals-added-worker");
 
+  await app.fillField("field.amountReceived", "");
+  await app.expectText("actuals.noAmount");
+  await captureState("actuals-blank-amount");
+
   await app.fillAmount("field.amountReceived", 170);
   await app.scrollToHeading("payment.title");
   await captureState("actuals-overpaid");
